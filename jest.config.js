@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map(platform => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  })),
+};

@@ -1,0 +1,4 @@
+import { createRequiredContext } from '../utils/required-context';
+import type { Platform } from './platform';
+
+export const [PlatformContext, usePlatform] = createRequiredContext<Platform>('PlatformContext');

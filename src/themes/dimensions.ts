@@ -1,0 +1,26 @@
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+};
+
+export const radius = {
+  badge: 8,
+  input: 12,
+  card: 16,
+  sheet: 24,
+  pill: 999,
+};
+
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  input: 54,
+  row: 54,
+  iconSmall: 16,
+  icon: 20,
+  iconLarge: 24,
+};
