@@ -1,0 +1,68 @@
+"""Sliding-window rate limits, kept in PostgreSQL so that all server processes share them."""
+
+import math
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.auth.tokens import hash_token
+from pindesk.errors import RateLimitedError
+from pindesk.models import RateLimitEvent
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+    def hash_key(self, subject: str) -> str:
+        """Subjects are email addresses and mobile numbers, so only a hash is stored."""
+        return hash_token(f"{self.name}:{subject}")
+
+
+async def get_retry_after_seconds(
+    session: AsyncSession, *, limit: RateLimit, subject: str, now: datetime
+) -> int:
+    """Return the seconds until `limit` allows `subject` another use; 0 if it does now."""
+    blocked_until = await session.scalar(
+        select(RateLimitEvent.expires_at)
+        .where(RateLimitEvent.key_hash == limit.hash_key(subject), RateLimitEvent.expires_at > now)
+        .order_by(RateLimitEvent.expires_at.desc())
+        .offset(limit.max_count - 1)
+        .limit(1)
+    )
+    return math.ceil((blocked_until - now).total_seconds()) if blocked_until else 0
+
+
+async def consume_rate_limit(
+    session: AsyncSession, *, limit: RateLimit, subject: str, now: datetime
+) -> UUID:
+    """Record one use and return its event id, or raise `RateLimitedError`.
+
+    The use counts only if the caller's transaction commits.
+    """
+    key_hash = limit.hash_key(subject)
+    # Without the lock, concurrent requests would all see the same count.
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key_hash))))
+    retry_after = await get_retry_after_seconds(session, limit=limit, subject=subject, now=now)
+    if retry_after:
+        raise RateLimitedError(
+            f"limit={limit.name} allows {limit.max_count} per {limit.window}",
+            retry_after_seconds=retry_after,
+        )
+    event = RateLimitEvent(id=uuid4(), key_hash=key_hash, expires_at=now + limit.window)
+    session.add(event)
+    return event.id
+
+
+async def refund_rate_limit(session: AsyncSession, *, event_id: UUID) -> None:
+    await session.execute(delete(RateLimitEvent).where(RateLimitEvent.id == event_id))
+
+
+async def clear_rate_limit(session: AsyncSession, *, limit: RateLimit, subject: str) -> None:
+    key_hash = limit.hash_key(subject)
+    await session.execute(delete(RateLimitEvent).where(RateLimitEvent.key_hash == key_hash))

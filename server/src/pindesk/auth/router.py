@@ -1,0 +1,26 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from pindesk.auth.dependencies import CurrentAuthentication
+from pindesk.auth.schemas import SessionResponse, SignInRequest
+from pindesk.auth.sessions import create_user_session, delete_user_session
+from pindesk.auth.sign_in import authenticate_credentials
+from pindesk.dependencies import DatabaseSession, Now
+from pindesk.users.schemas import User
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/login")
+async def sign_in(body: SignInRequest, session: DatabaseSession, now: Now) -> SessionResponse:
+    user = await authenticate_credentials(
+        session, email=body.email, password=body.password, now=now
+    )
+    token = create_user_session(session, user_id=user.id, now=now)
+    return SessionResponse(token=token, user=User.model_validate(user))
+
+
+@router.post("/auth/logout", status_code=HTTPStatus.NO_CONTENT)
+async def sign_out(authentication: CurrentAuthentication, session: DatabaseSession) -> None:
+    await delete_user_session(session, session_id=authentication.session_id)

@@ -1,0 +1,49 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.auth.errors import AccountDisabledError, InvalidCredentialsError
+from pindesk.auth.passwords import verify_password
+from pindesk.auth.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
+from pindesk.models import User, UserStatus
+
+FAILED_PASSWORD_LIMIT = RateLimit("failedPassword", max_count=10, window=timedelta(minutes=15))
+
+
+async def find_user_by_credentials(
+    session: AsyncSession, *, email: str, password: str, now: datetime
+) -> User | None:
+    """Return the user, locked, or None after counting a failure against `email`.
+
+    Commits the session, so call it before any write.
+    """
+    # The attempt is counted first, so that concurrent guesses cannot exceed the limit.
+    event_id = await consume_rate_limit(
+        session, limit=FAILED_PASSWORD_LIMIT, subject=email, now=now
+    )
+    password_hash = await session.scalar(select(User.password_hash).where(User.email == email))
+    # The commit also returns the connection to the pool while the password is hashed.
+    await session.commit()
+    if not await verify_password(password=password, password_hash=password_hash):
+        return None
+    await refund_rate_limit(session, event_id=event_id)
+    await session.commit()
+    # The hash is compared again because a reset can commit while the password is hashed.
+    return await session.scalar(
+        select(User)
+        .where(User.email == email, User.password_hash == password_hash)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+async def authenticate_credentials(
+    session: AsyncSession, *, email: str, password: str, now: datetime
+) -> User:
+    user = await find_user_by_credentials(session, email=email, password=password, now=now)
+    if user is None:
+        raise InvalidCredentialsError("email and password match no account")
+    if user.status == UserStatus.DISABLED:
+        raise AccountDisabledError(f"user_id={user.id} is disabled")
+    return user

@@ -1,0 +1,56 @@
+"""Reads bookings as the API returns them."""
+
+from uuid import UUID
+
+from sqlalchemy import Executable, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.bookings import schemas
+from pindesk.bookings.check_in_window import get_check_in_window
+from pindesk.errors import NotFoundError
+from pindesk.models import Booking, Desk, Floor, Location, OrganizationSettings
+
+SELECT_BOOKING_DETAILS = (
+    select(
+        *Booking.__table__.columns,
+        Desk.label.label("desk_label"),
+        Desk.x.label("desk_x"),
+        Desk.y.label("desk_y"),
+        Floor.name.label("floor_name"),
+        Location.name.label("location_name"),
+        Location.city,
+    )
+    .join_from(Booking, Desk)
+    .join(Floor, Floor.id == Booking.floor_id)
+    .join(Location, Location.id == Booking.location_id)
+)
+
+
+async def list_booking_responses(
+    session: AsyncSession, *, statement: Executable, settings: OrganizationSettings
+) -> list[schemas.Booking]:
+    """Run `statement`, which is `SELECT_BOOKING_DETAILS` with a filter and an order."""
+    responses = []
+    for row in await session.execute(statement):
+        window = get_check_in_window(
+            booking_date=row.date, start=row.start, end=row.end, settings=settings
+        )
+        responses.append(
+            schemas.Booking(
+                **row._asdict(),
+                check_in_opens_at=window.opens_at,
+                check_in_closes_at=window.closes_at,
+            )
+        )
+    return responses
+
+
+async def get_booking_response(
+    session: AsyncSession, *, booking_id: UUID, user_id: UUID | None, settings: OrganizationSettings
+) -> schemas.Booking:
+    """Return the booking if `user_id` owns it. Another user's booking is not found."""
+    statement = SELECT_BOOKING_DETAILS.where(Booking.id == booking_id, Booking.user_id == user_id)
+    responses = await list_booking_responses(session, statement=statement, settings=settings)
+    if not responses:
+        raise NotFoundError(f"booking_id={booking_id} does not exist for user_id={user_id}")
+    return responses[0]

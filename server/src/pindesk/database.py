@@ -1,0 +1,30 @@
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from pindesk.config import DatabaseConfig
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_engine(config: DatabaseConfig) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself, so that libpq parameters such as sslmode apply.
+        connect_args={"dsn": str(config.database_url), "timeout": CONNECT_TIMEOUT_SECONDS},
+        pool_size=config.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Parameters hold personal data and link tokens, which must stay out of logged errors.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)

@@ -1,0 +1,34 @@
+"""Dependencies shared by all routers. Each is `async` because FastAPI runs others in a thread."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.context import AppContext
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_current_time(context: Context) -> datetime:
+    return context.clock.now()
+
+
+async def open_database_session(context: Context) -> AsyncIterator[AsyncSession]:
+    """Commit when the route returns and roll back when it raises."""
+    async with context.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+Now = Annotated[datetime, Depends(get_current_time)]
+# The function scope commits before the response is sent, so a failed commit is an error response.
+DatabaseSession = Annotated[AsyncSession, Depends(open_database_session, scope="function")]

@@ -1,0 +1,27 @@
+from typing import Literal
+
+from fastapi import APIRouter, Request
+from sqlalchemy import select
+
+from pindesk.dependencies import DatabaseSession
+from pindesk.jobs import JobRunner
+from pindesk.schemas import Schema
+
+router = APIRouter(tags=["health"])
+
+
+class Health(Schema):
+    database: Literal["ok"]
+    jobs: Literal["ok", "stalled"]
+    stalled_jobs: list[str]
+
+
+@router.get("/health")
+async def get_health(request: Request, session: DatabaseSession) -> Health:
+    """Report this process's background jobs. An unreachable database answers 503."""
+    await session.execute(select(1))
+    job_runner: JobRunner = request.app.state.job_runner
+    stalled_jobs = job_runner.list_stalled_jobs()
+    return Health(
+        database="ok", jobs="stalled" if stalled_jobs else "ok", stalled_jobs=stalled_jobs
+    )

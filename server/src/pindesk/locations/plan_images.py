@@ -1,0 +1,69 @@
+"""Storage of floor plans, addressed by the hash of their content."""
+
+import hashlib
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.errors import NotFoundError
+from pindesk.models import Floor, PlanImage
+
+THUMBNAIL_SIZE = (240, 240)
+THUMBNAIL_MEDIA_TYPE = "image/webp"
+
+
+@dataclass(frozen=True)
+class EncodedPlan:
+    content: bytes
+    media_type: str
+    width: int
+    height: int
+    thumbnail: bytes
+
+
+def create_thumbnail(image: Image.Image) -> bytes:
+    """Return a square crop of `image`. CPU-bound, so a route calls it in a thread."""
+    output = BytesIO()
+    ImageOps.fit(image.convert("RGB"), THUMBNAIL_SIZE).save(output, "WEBP")
+    return output.getvalue()
+
+
+async def save_plan(session: AsyncSession, *, floor: Floor, plan: EncodedPlan) -> None:
+    """Set or replace the plan of `floor`."""
+    floor.plan_hash = hashlib.sha256(plan.content).hexdigest()
+    floor.plan_width = plan.width
+    floor.plan_height = plan.height
+    await session.flush()
+    values = {"media_type": plan.media_type, "content": plan.content, "thumbnail": plan.thumbnail}
+    await session.execute(
+        insert(PlanImage)
+        .values(floor_id=floor.id, **values)
+        .on_conflict_do_update(index_elements=[PlanImage.floor_id], set_=values)
+    )
+
+
+async def load_plan_content(session: AsyncSession, *, plan_hash: str) -> tuple[bytes, str]:
+    """Return the image and its media type."""
+    result = await session.execute(
+        select(PlanImage.content, PlanImage.media_type)
+        .join(Floor)
+        .where(Floor.plan_hash == plan_hash)
+        .limit(1)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError(f"plan_hash={plan_hash} does not exist")
+    return row.content, row.media_type
+
+
+async def load_plan_thumbnail(session: AsyncSession, *, plan_hash: str) -> bytes:
+    thumbnail = await session.scalar(
+        select(PlanImage.thumbnail).join(Floor).where(Floor.plan_hash == plan_hash).limit(1)
+    )
+    if thumbnail is None:
+        raise NotFoundError(f"plan_hash={plan_hash} does not exist")
+    return thumbnail

@@ -1,0 +1,7 @@
+{% extends "layout.html" %}
+{% block heading %}You’re booked{% endblock %}
+{% block content %}
+<p>Your booking is confirmed.</p>
+{% include "booking_list.html" %}
+<p>{% include "booking_confirmed/check_in_hint.txt" %}</p>
+{% endblock %}
