@@ -1,13 +1,13 @@
-"""SQL expressions on the bookings table."""
+"""SQL expressions on bookings and their owners."""
 
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import datetime, time
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Uuid, any_, func, literal, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus
+from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus, User, UserStatus
 
 
 def has_status(*statuses: BookingStatus) -> ColumnElement[bool]:
@@ -33,3 +33,19 @@ def build_end_instant(timezone: str) -> ColumnElement[datetime]:
 
 def is_cancellable(*, timezone: str, now: datetime) -> ColumnElement[bool]:
     return has_status(BookingStatus.BOOKED) & (build_end_instant(timezone) > now)
+
+
+def overlaps_window(
+    start: time | ColumnElement[time], end: time | ColumnElement[time]
+) -> ColumnElement[bool]:
+    """Ranges are half-open, so adjacent ones do not overlap."""
+    return (Booking.start < end) & (Booking.end > start)
+
+
+def is_visible_colleague_of(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+    """Match the only users about whom an employee's routes may say anything."""
+    return (
+        User.visible_to_colleagues.is_(True)
+        & (User.status == UserStatus.ACTIVE)
+        & (User.id != user_id)
+    )

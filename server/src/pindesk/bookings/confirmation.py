@@ -6,8 +6,10 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pindesk.bookings import schemas
 from pindesk.bookings.conditions import IS_ACTIVE
-from pindesk.bookings.emails import BookingEmail, queue_booking_emails
+from pindesk.bookings.emails import BookingEmail, BookingSummary, queue_booking_email
+from pindesk.bookings.queries import SELECT_BOOKING_DETAILS, build_booking_response
 from pindesk.context import AppContext
 from pindesk.models import Booking, EmailType, OrganizationSettings, User
 from pindesk.organization.settings import load_settings
@@ -17,48 +19,49 @@ CONFIRMATION_TIMEOUT = timedelta(minutes=1)
 
 IS_UNCONFIRMED = IS_ACTIVE & Booking.confirmation_email_id.is_(None)
 
-LOCK_UNCONFIRMED_BOOKINGS = (
-    select(Booking.id)
-    .where(
-        Booking.user_id == bindparam("user_id"),
-        Booking.group_id == bindparam("group_id"),
-        IS_UNCONFIRMED,
-    )
+LOCK_GROUP_BOOKINGS = (
+    SELECT_BOOKING_DETAILS.add_columns(IS_UNCONFIRMED.label("is_unconfirmed"))
+    .where(Booking.user_id == bindparam("user_id"), Booking.group_id == bindparam("group_id"))
     .order_by(Booking.id)
-    .with_for_update()
+    .with_for_update(of=Booking)
 )
 MARK_BOOKINGS_CONFIRMED = (
     update(Booking)
     .where(Booking.id == any_(bindparam("booking_ids")))
     .values(confirmation_email_id=bindparam("email_id"))
-    .execution_options(synchronize_session=False)
 )
 
 
-async def queue_confirmation(
+async def confirm_group(
     session: AsyncSession,
     *,
-    user_id: UUID,
+    user: User,
     group_id: UUID,
     settings: OrganizationSettings,
     now: datetime,
-) -> None:
-    """Queue one email for the group's active bookings that no email has confirmed yet."""
-    group_key = {"user_id": user_id, "group_id": group_id}
-    booking_ids = (await session.scalars(LOCK_UNCONFIRMED_BOOKINGS, group_key)).all()
-    if not booking_ids:
-        return
-    [email_log] = await queue_booking_emails(
-        session,
-        email=CONFIRMATION_EMAIL,
-        booking_ids=booking_ids,
-        context={"check_in_after_min": settings.check_in_after_min},
-        settings=settings,
-        now=now,
+) -> list[schemas.Booking]:
+    """Queue one email for the group's unconfirmed bookings, and return all of its bookings."""
+    connection = await session.connection()
+    result = await connection.execute(
+        LOCK_GROUP_BOOKINGS, {"user_id": user.id, "group_id": group_id}
     )
-    await session.execute(
-        MARK_BOOKINGS_CONFIRMED, {"booking_ids": booking_ids, "email_id": email_log.id}
-    )
+    rows = result.mappings().all()
+    unconfirmed = [BookingSummary(**row) for row in rows if row["is_unconfirmed"]]
+    if unconfirmed:
+        email_log = queue_booking_email(
+            session,
+            email=CONFIRMATION_EMAIL,
+            user=user,
+            bookings=unconfirmed,
+            context={"check_in_after_min": settings.check_in_after_min},
+            timezone=settings.timezone,
+            now=now,
+        )
+        await connection.execute(
+            MARK_BOOKINGS_CONFIRMED,
+            {"booking_ids": [booking.id for booking in unconfirmed], "email_id": email_log.id},
+        )
+    return [build_booking_response(row, settings=settings) for row in rows]
 
 
 async def queue_overdue_confirmations(context: AppContext) -> None:
@@ -67,13 +70,11 @@ async def queue_overdue_confirmations(context: AppContext) -> None:
     async with context.session_factory() as session:
         settings = await load_settings(session)
         groups = await session.execute(
-            select(User.id, Booking.group_id)
+            select(User, Booking.group_id)
             .join_from(Booking, User)
             .where(IS_UNCONFIRMED, Booking.created_at <= now - CONFIRMATION_TIMEOUT)
             .distinct()
         )
-        for user_id, group_id in groups:
-            await queue_confirmation(
-                session, user_id=user_id, group_id=group_id, settings=settings, now=now
-            )
+        for user, group_id in groups:
+            await confirm_group(session, user=user, group_id=group_id, settings=settings, now=now)
             await session.commit()

@@ -4,6 +4,7 @@ import datetime as dt
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import any_, bindparam
@@ -12,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pindesk.bookings.queries import SELECT_BOOKING_DETAILS
 from pindesk.mail.calendar import CalendarData, CalendarEvent, CalendarMethod
 from pindesk.mail.outbox import queue_email
-from pindesk.models import Booking, Desk, EmailLog, EmailType, OrganizationSettings, User
+from pindesk.models import Booking, EmailLog, EmailType, OrganizationSettings, User
 from pindesk.organization.local_time import to_instant
 from pindesk.schemas import Schema, TimeOfDay
 
@@ -20,7 +21,7 @@ SELECT_BOOKINGS_WITH_OWNERS = (
     SELECT_BOOKING_DETAILS.add_columns(User)
     .join(User, User.id == Booking.user_id)
     .where(Booking.id == any_(bindparam("booking_ids")))
-    .order_by(Booking.date, Booking.start, Desk.label)
+    .order_by(Booking.date, Booking.start)
 )
 
 
@@ -63,6 +64,30 @@ def build_calendar_data(
     return CalendarData(method=method, events=events)
 
 
+def queue_booking_email(
+    session: AsyncSession,
+    *,
+    email: BookingEmail,
+    user: User,
+    bookings: Sequence[BookingSummary],
+    context: Mapping[str, object],
+    timezone: str,
+    now: dt.datetime,
+) -> EmailLog:
+    bookings = sorted(bookings, key=attrgetter("date", "start", "desk_label"))
+    group_ids = {booking.group_id for booking in bookings}
+    return queue_email(
+        session,
+        user=user,
+        email_type=email.type,
+        template=email.template,
+        context={"bookings": bookings, "timezone": timezone, **context},
+        calendar=build_calendar_data(bookings, method=email.calendar_method, timezone=timezone),
+        booking_group_id=group_ids.pop() if len(group_ids) == 1 else None,
+        now=now,
+    )
+
+
 async def queue_booking_emails(
     session: AsyncSession,
     *,
@@ -77,20 +102,15 @@ async def queue_booking_emails(
     for row in await session.execute(SELECT_BOOKINGS_WITH_OWNERS, {"booking_ids": booking_ids}):
         bookings_by_user[row.User].append(BookingSummary.model_validate(row))
 
-    email_logs = []
-    for user, bookings in bookings_by_user.items():
-        group_ids = {booking.group_id for booking in bookings}
-        email_log = queue_email(
+    return [
+        queue_booking_email(
             session,
+            email=email,
             user=user,
-            email_type=email.type,
-            template=email.template,
-            context={"bookings": bookings, "timezone": settings.timezone, **(context or {})},
-            calendar=build_calendar_data(
-                bookings, method=email.calendar_method, timezone=settings.timezone
-            ),
-            booking_group_id=group_ids.pop() if len(group_ids) == 1 else None,
+            bookings=bookings,
+            context=context or {},
+            timezone=settings.timezone,
             now=now,
         )
-        email_logs.append(email_log)
-    return email_logs
+        for user, bookings in bookings_by_user.items()
+    ]

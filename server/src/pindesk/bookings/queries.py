@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Executable, RowMapping, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import schemas
@@ -26,23 +26,21 @@ SELECT_BOOKING_DETAILS = (
 )
 
 
+def build_booking_response(row: RowMapping, *, settings: OrganizationSettings) -> schemas.Booking:
+    window = get_check_in_window(
+        booking_date=row["date"], start=row["start"], end=row["end"], settings=settings
+    )
+    return schemas.Booking(
+        **row, check_in_opens_at=window.opens_at, check_in_closes_at=window.closes_at
+    )
+
+
 async def list_booking_responses(
     session: AsyncSession, *, statement: Executable, settings: OrganizationSettings
 ) -> list[schemas.Booking]:
     """Run `statement`, which is `SELECT_BOOKING_DETAILS` with a filter and an order."""
-    responses = []
-    for row in await session.execute(statement):
-        window = get_check_in_window(
-            booking_date=row.date, start=row.start, end=row.end, settings=settings
-        )
-        responses.append(
-            schemas.Booking(
-                **row._asdict(),
-                check_in_opens_at=window.opens_at,
-                check_in_closes_at=window.closes_at,
-            )
-        )
-    return responses
+    result = await session.execute(statement)
+    return [build_booking_response(row, settings=settings) for row in result.mappings()]
 
 
 async def get_booking_response(

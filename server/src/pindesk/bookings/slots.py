@@ -1,0 +1,90 @@
+"""The one way to occupy a desk. Booking, scan to book, rescheduling and transfer all use it."""
+
+import datetime as dt
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from uuid import UUID
+
+from asyncpg import ExclusionViolationError
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.bookings import errors
+from pindesk.bookings.slot_statements import LOCK_SLOT, SELECT_SLOT_STATE
+from pindesk.errors import UnauthenticatedError
+
+
+@dataclass(frozen=True)
+class Slot:
+    """The values that a new or an existing booking is about to take."""
+
+    booking_id: UUID
+    user_id: UUID
+    group_id: UUID
+    desk_id: UUID
+    date: dt.date
+    start: dt.time
+    end: dt.time
+
+
+@dataclass(frozen=True)
+class SlotState:
+    floor_id: UUID
+    location_id: UUID
+    is_desk_enabled: bool
+    is_location_active: bool
+    is_location_closed: bool
+    is_user_active: bool
+    has_desk_overlap: bool
+    # With a booking of another group.
+    has_user_overlap: bool
+    identical_booking_id: UUID | None
+    group_booking_count: int
+    # The group's other desks on the slot's date.
+    other_desk_count: int
+
+
+async def lock_slot(session: AsyncSession, *, slot: Slot) -> SlotState:
+    """Lock the slot's user, desk and DeskDayLock, and add the booking's id to the DeskDayLock.
+
+    The caller then either writes the booking or rolls back.
+    """
+    connection = await session.connection()
+    await connection.execute(LOCK_SLOT, vars(slot))
+    # Only a statement that starts after the locks sees what their previous holders committed.
+    row = (await connection.execute(SELECT_SLOT_STATE, vars(slot))).one_or_none()
+    if row is None:
+        raise errors.DeskNotFoundError(f"desk_id={slot.desk_id} does not exist")
+    return SlotState(**row._asdict())
+
+
+def validate_slot_state(*, slot: Slot, state: SlotState) -> None:
+    period = f"{slot.date} [{slot.start:%H:%M}, {slot.end:%H:%M})"
+    if not state.is_user_active:
+        raise UnauthenticatedError(f"user_id={slot.user_id} is no longer active")
+    if not state.is_location_active:
+        raise errors.LocationInactiveError(f"location_id={state.location_id} is inactive")
+    if state.is_location_closed:
+        raise errors.LocationClosedError(
+            f"location_id={state.location_id} is closed on {slot.date}"
+        )
+    if not state.is_desk_enabled:
+        raise errors.DeskDisabledError(f"desk_id={slot.desk_id} is disabled")
+    if state.has_desk_overlap:
+        raise errors.DeskAlreadyBookedError(f"desk_id={slot.desk_id} is booked within {period}")
+    if state.has_user_overlap:
+        raise errors.UserAlreadyBookedError(f"user_id={slot.user_id} has a desk within {period}")
+
+
+@contextmanager
+def translate_exclusion_violation(slot: Slot) -> Iterator[None]:
+    """Report an overlap that only the exclusion constraint detected like any other."""
+    try:
+        yield
+    except IntegrityError as error:
+        if not isinstance(error.driver_exception, ExclusionViolationError):
+            raise
+        raise errors.DeskAlreadyBookedError(
+            f"desk_id={slot.desk_id} has a booking on {slot.date} that its DeskDayLock omits"
+        ) from error
