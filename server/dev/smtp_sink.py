@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from functools import cached_property
 from types import SimpleNamespace
 from typing import Any, Self
 
@@ -21,19 +22,19 @@ class RecordedEmail:
     content: bytes
     monotonic_time: float = field(default_factory=time.monotonic)
 
-    @property
+    @cached_property
     def message(self) -> EmailMessage:
         return message_from_bytes(self.content, policy=policy.default)
 
-    @property
+    @cached_property
     def subject(self) -> str:
         return str(self.message["Subject"])
 
-    @property
+    @cached_property
     def text(self) -> str:
         return self._get_body("plain")
 
-    @property
+    @cached_property
     def html(self) -> str:
         return self._get_body("html")
 
