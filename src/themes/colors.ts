@@ -17,7 +17,6 @@ export const lightColors = {
   dangerTint: '#FDECEC',
   warning: '#7D5100',
   warningTint: '#FFF3D6',
-  backdrop: 'rgba(0, 0, 0, 0.5)',
 };
 
 export type Colors = typeof lightColors;
@@ -42,7 +41,6 @@ export const darkColors: Colors = {
   dangerTint: '#3A1716',
   warning: '#FFD27A',
   warningTint: '#33270B',
-  backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
 /** Pins sit on the plan's light backing, so both themes share these colours. */

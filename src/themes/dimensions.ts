@@ -23,4 +23,8 @@ export const sizes = {
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,
+  logo: 84,
 };
+
+/** `overhang` is how far the raised scan button extends above the bar. */
+export const tabBarSizes = { bar: 58, overhang: 30 };

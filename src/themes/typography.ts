@@ -16,6 +16,7 @@ export const textStyles = {
   detail: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 16 },
 };
 
 export type TextVariant = keyof typeof textStyles;

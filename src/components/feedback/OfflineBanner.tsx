@@ -1,0 +1,35 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sizes, spacing } from '../../themes/dimensions';
+import { createThemedStyles, useColors } from '../../themes/theme';
+import { Typography } from '../typography/Typography';
+
+export function OfflineBanner(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+
+  return (
+    <View style={styles.banner}>
+      <WifiOff size={sizes.iconSmall} color={colors.warning} />
+      <Typography aria-live="polite" variant="label" color="warning" style={styles.label}>
+        {t('common.offlineBanner')}
+      </Typography>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.warningTint,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,41 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+/**
+ * A bottom sheet above the navigator. Its children mount afresh each time it opens. They render
+ * through a portal, one commit after their parent, so keep an input's state inside a child.
+ */
+export function Sheet({ isOpen, ...panelProps }: SheetPanelProps): ReactElement | null {
+  const isVisible = useIsFocused() && isOpen;
+  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
+  const [openCount, setOpenCount] = useState(0);
+  useHardwareBack(isVisible, panelProps.onClose);
+
+  if (isVisible && phase !== 'open') {
+    setPhase('open');
+    setOpenCount(openCount + 1);
+  }
+  if (!isVisible && phase === 'open') {
+    setPhase('closing');
+  }
+
+  useEffect(() => {
+    if (phase !== 'closing') {
+      return;
+    }
+    const timer = setTimeout(() => setPhase('closed'), SHEET_ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  if (phase === 'closed') {
+    return null;
+  }
+  return (
+    <Portal key={openCount}>
+      <SheetPanel isOpen={isVisible} {...panelProps} />
+    </Portal>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ErrorTranslations } from '../../error-translations';
+
+export const floorEditor = {} as const;
+
+export const floorEditorErrors = {} as const satisfies ErrorTranslations;

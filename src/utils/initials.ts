@@ -1,0 +1,6 @@
+export function getInitials(name: string): string {
+  const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
+  const [firstInitial = ''] = firstWord;
+  const [lastInitial = ''] = otherWords.at(-1) ?? '';
+  return (firstInitial + lastInitial).toUpperCase();
+}
