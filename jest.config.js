@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'immer',
   'lucide-react-native',
+  'path-to-regexp',
   'react-error-boundary',
   'react-redux',
   'standard-navigation',

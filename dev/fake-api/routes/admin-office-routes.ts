@@ -1,0 +1,5 @@
+import type { FakeRoute } from '../fake-route';
+
+export function createAdminOfficeRoutes(): FakeRoute[] {
+  return [];
+}

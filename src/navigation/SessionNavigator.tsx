@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { CurrentUserContext, currentUserQuery } from '../hooks/useCurrentUser';
+import { StartupScreen } from '../screens/startup/StartupScreen';
+import { SignedInNavigator } from './SignedInNavigator';
+
+export function SessionNavigator(): ReactElement {
+  const user = useQuery(currentUserQuery);
+
+  if (!user.data) {
+    return <StartupScreen query={user} />;
+  }
+  return (
+    <CurrentUserContext value={user.data}>
+      <SignedInNavigator />
+    </CurrentUserContext>
+  );
+}

@@ -1,0 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+
+export const signedOutStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: { SignIn: SignInScreen },
+});

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenTitle } from '../../components/layout/ScreenTitle';
+
+export function AdminScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenTitle title={t('tabs.admin')} />
+    </Screen>
+  );
+}
