@@ -1,0 +1,5 @@
+from pindesk.errors import ConflictError
+
+
+class LastAdminError(ConflictError):
+    code = "lastAdmin"
