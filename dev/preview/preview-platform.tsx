@@ -1,0 +1,46 @@
+import axios from 'axios';
+import { version } from '../../package.json';
+import type { Platform } from '../../src/platform/platform';
+import { DateTimeInput } from './stand-ins/DateTimeInput';
+import { Viewfinder } from './stand-ins/Viewfinder';
+import { useCameraAccess } from './stand-ins/camera';
+import { connectivity } from './stand-ins/connectivity';
+import { deepLinks } from './stand-ins/deep-links';
+import { downloadFile, filePicker } from './stand-ins/files';
+import { notifications } from './stand-ins/notifications';
+import { keyValueStore, tokenStore } from './stand-ins/stores';
+
+const DEFAULT_API_URL = 'http://127.0.0.1:8000';
+
+function uses24HourClock(): boolean {
+  return !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
+export function createPreviewPlatform(httpAdapter: Platform['httpAdapter']): Platform {
+  const apiUrl = new URLSearchParams(location.search).get('apiUrl') ?? DEFAULT_API_URL;
+  const httpClient = axios.create({ baseURL: apiUrl, adapter: httpAdapter });
+
+  return {
+    config: { apiUrl, appVersion: version },
+    httpAdapter,
+    tokenStore,
+    keyValueStore,
+    connectivity,
+    camera: {
+      useCameraAccess,
+      QrScanner: props => <Viewfinder {...props} httpClient={httpClient} />,
+    },
+    filePicker,
+    DateTimePicker: DateTimeInput,
+    haptics: { playSelection() {}, playSuccess() {}, playError() {} },
+    notifications,
+    deepLinks,
+    shareFile: downloadFile,
+    async clearImageCache() {},
+    createUuid: () => crypto.randomUUID(),
+    hideSplash() {},
+    openSystemSettings: () => console.info('A phone opens its system settings here.'),
+    reportError: error => console.error(error),
+    uses24HourClock,
+  };
+}

@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_PATHS = ['Chromium', 'Google Chrome'].map(
+  name => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
+
+export function findChromium(): string {
+  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const searchPaths = directories.flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => join(directory, name)),
+  );
+
+  const executablePath =
+    process.env.CHROMIUM_PATH || [...searchPaths, ...MACOS_PATHS].find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
