@@ -1,1 +1,5 @@
-export const insightsScreens = {};
+import { InsightsScreen } from '../../screens/admin/insights/InsightsScreen';
+
+export const insightsScreens = {
+  Insights: InsightsScreen,
+};

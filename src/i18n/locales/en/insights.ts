@@ -1,5 +1,5 @@
 import type { ErrorTranslations } from '../../error-translations';
 
-export const insights = {} as const;
+export const insights = { title: 'Insights' } as const;
 
 export const insightsErrors = {} as const satisfies ErrorTranslations;

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+
+export function InsightsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('insights.title')} />
+    </Screen>
+  );
+}
