@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from pindesk.auth.purge import purge_expired_credentials
 from pindesk.bookings.confirmation import queue_overdue_confirmations
 from pindesk.bookings.locks import purge_empty_desk_day_locks
+from pindesk.bookings.status_jobs import complete_ended_bookings, mark_no_shows
 from pindesk.context import AppContext
 from pindesk.mail.delivery import deliver_next_email
 from pindesk.mail.outbox import purge_emails_of_deleted_users
@@ -33,6 +34,8 @@ class Job:
 
 JOBS = [
     Job(queue_overdue_confirmations, interval_seconds=30),
+    Job(mark_no_shows, interval_seconds=15),
+    Job(complete_ended_bookings, interval_seconds=15),
     Job(purge_expired_credentials, interval_seconds=600),
     Job(purge_empty_desk_day_locks, interval_seconds=3600),
     # Jobs that queue email come before delivery, so that one `run_all` also sends their emails.

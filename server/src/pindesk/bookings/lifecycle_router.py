@@ -1,3 +1,73 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
+from pindesk.auth.dependencies import ActiveUser, CurrentSettings
+from pindesk.bookings import check_in, scan_check_in
+from pindesk.bookings.cancellation import cancel_own_booking
+from pindesk.bookings.desk_codes import get_desk_by_qr_token
+from pindesk.bookings.lifecycle_schemas import CheckInRequest, CheckInResult
+from pindesk.bookings.queries import get_booking_response
+from pindesk.bookings.schemas import Booking
+from pindesk.dependencies import DatabaseSession, Now
+
 router = APIRouter(tags=["bookings"])
+
+
+@router.post("/bookings/{booking_id}/cancel")
+async def cancel_booking(
+    booking_id: UUID,
+    user: ActiveUser,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+    now: Now,
+) -> Booking:
+    """Cancel a booking that is `booked` and has not ended."""
+    await cancel_own_booking(
+        session, booking_id=booking_id, user_id=user.id, settings=settings, now=now
+    )
+    return await get_booking_response(
+        session, booking_id=booking_id, user_id=user.id, settings=settings
+    )
+
+
+@router.post("/bookings/{booking_id}/checkin")
+async def check_in_booking(
+    booking_id: UUID,
+    body: CheckInRequest,
+    user: ActiveUser,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+    now: Now,
+) -> Booking:
+    """A wrong desk code is reported before any other reason."""
+    desk = await get_desk_by_qr_token(session, qr_token=body.qr_token)
+    await check_in.check_in_booking(
+        session,
+        booking_id=booking_id,
+        user_id=user.id,
+        scanned_desk_id=desk.id,
+        settings=settings,
+        now=now,
+    )
+    return await get_booking_response(
+        session, booking_id=booking_id, user_id=user.id, settings=settings
+    )
+
+
+@router.post("/scan/checkin")
+async def check_in_at_desk(
+    body: CheckInRequest,
+    user: ActiveUser,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+    now: Now,
+) -> CheckInResult:
+    """Find the caller's booking for the scanned desk and check in.
+
+    Only an unknown code is an error. Other refusals answer 200, with the booking concerned.
+    """
+    desk = await get_desk_by_qr_token(session, qr_token=body.qr_token)
+    return await scan_check_in.check_in_at_desk(
+        session, desk_id=desk.id, user_id=user.id, settings=settings, now=now
+    )
