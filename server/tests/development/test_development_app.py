@@ -1,0 +1,45 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.app import create_development_app
+from pindesk.app import create_api
+from tests.bookings.api import post_booking
+from tests.defaults import TOMORROW
+
+
+@pytest.fixture
+def app(config, smtp_sink):
+    return create_development_app(config, smtp_sink)
+
+
+@pytest.fixture
+def loopback_client(app, portal):
+    client = TestClient(app, client=("127.0.0.1", 50000))
+    client.portal = portal
+    return client
+
+
+def test_clock_route_freezes_the_server_time(loopback_client, employee_client):
+    loopback_client.put("/dev/clock", json={"now": "2027-03-02T10:00:00+01:00"})
+
+    assert employee_client.get("/settings").json()["serverTime"] == "2027-03-02T09:00:00Z"
+
+
+def test_jobs_route_delivers_email_to_the_message_list(loopback_client, employee_client, desk):
+    loopback_client.put("/dev/clock", json={"now": "2027-03-01T06:00:00Z"})
+    post_booking(employee_client, desk=desk, date=TOMORROW)
+
+    loopback_client.post("/dev/jobs")
+
+    [message] = loopback_client.get("/dev/messages").json()
+    assert (message["channel"], message["to"]) == ("email", "erin@example.com")
+
+
+def test_other_clients_are_forbidden(app):
+    remote_client = TestClient(app, client=("192.0.2.1", 50000))
+
+    assert remote_client.get("/dev/messages").status_code == 403
+
+
+def test_production_app_has_no_development_routes():
+    assert TestClient(create_api()).get("/dev/messages").status_code == 404
