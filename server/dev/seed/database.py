@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from random import Random
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.attendance import DeskAssignment, assign_colleague, generate_attendance
@@ -55,6 +55,8 @@ async def seed_database(session: AsyncSession, *, now: datetime) -> None:
     dates = [today + timedelta(days=offset) for offset in offsets]
     attendance = generate_attendance(assignments, dates=dates, today=today, random=random)
     await seed_bookings(session, attendance=attendance, now=now, random=random)
+    # Without statistics on the new rows, queries are slow until autovacuum has run.
+    await session.execute(text("ANALYZE"))
 
 
 async def seed_database_if_empty(config: DatabaseConfig) -> None:

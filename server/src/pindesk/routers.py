@@ -3,9 +3,12 @@ from pindesk.auth.password_router import router as auth_password_router
 from pindesk.auth.registration_router import router as auth_registration_router
 from pindesk.auth.router import router as auth_router
 from pindesk.bookings.admin_router import router as bookings_admin_router
+from pindesk.bookings.change_router import router as bookings_change_router
 from pindesk.bookings.lifecycle_router import router as bookings_lifecycle_router
+from pindesk.bookings.offer_router import router as bookings_offer_router
 from pindesk.bookings.router import router as bookings_router
 from pindesk.colleagues.router import router as colleagues_router
+from pindesk.desk_preferences.router import router as desk_preferences_router
 from pindesk.health import router as health_router
 from pindesk.locations.admin_router import router as locations_admin_router
 from pindesk.locations.closures_router import router as locations_closures_router
@@ -23,9 +26,12 @@ ROUTERS = [
     auth_registration_router,
     auth_router,
     bookings_admin_router,
+    bookings_change_router,
     bookings_lifecycle_router,
+    bookings_offer_router,
     bookings_router,
     colleagues_router,
+    desk_preferences_router,
     locations_admin_router,
     locations_closures_router,
     locations_router,

@@ -1,12 +1,10 @@
-"""The state of every desk on a floor. PostgreSQL aggregates the bookings to one row per desk."""
+"""The state of every desk on a floor."""
 
-from collections.abc import Sequence
-from datetime import date, time
+from datetime import time
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Time, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, array
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings.availability_schemas import (
@@ -16,46 +14,21 @@ from pindesk.bookings.availability_schemas import (
     FloorAvailability,
     TimeRange,
 )
-from pindesk.bookings.conditions import IS_ACTIVE, is_visible_colleague_of, overlaps_window
+from pindesk.bookings.desk_usage import DeskUsage, load_usage_by_desk
 from pindesk.bookings.rules import validate_end_after_start
 from pindesk.errors import NotFoundError
-from pindesk.models import Booking, Desk, Floor, OrganizationSettings, User
+from pindesk.models import Desk, Floor, OrganizationSettings
 from pindesk.schemas import format_time_of_day
 
-_is_in_window = overlaps_window(bindparam("start"), bindparam("end"))
-_is_own = Booking.user_id == bindparam("user_id")
-_hours = array([Booking.start, Booking.end])
+NO_USAGE = DeskUsage()
 
-_bookings_by_desk = (
-    select(
-        Booking.desk_id,
-        func.array_agg(_hours.distinct(), type_=ARRAY(Time, dimensions=2)).label("booked_hours"),
-        func.array_agg(Booking.date.distinct()).filter(_is_in_window).label("booked_dates"),
-        func.array_agg(aggregate_order_by(Booking.id, Booking.date, Booking.start))
-        .filter(_is_in_window, _is_own)
-        .label("own_booking_ids"),
-        func.array_agg(User.name.distinct())
-        .filter(_is_in_window, User.id.is_not(None))
-        .label("colleague_names"),
-    )
-    .outerjoin(User, (User.id == Booking.user_id) & is_visible_colleague_of(bindparam("user_id")))
-    .where(
-        Booking.floor_id == bindparam("floor_id"),
-        Booking.date == any_(bindparam("dates")),
-        IS_ACTIVE,
-    )
-    .group_by(Booking.desk_id)
-    .subquery()
-)
-
-SELECT_DESKS_WITH_BOOKINGS = (
-    select(Desk.id, Desk.label, Desk.x, Desk.y, Desk.amenities, Desk.enabled, _bookings_by_desk)
-    .outerjoin(_bookings_by_desk, _bookings_by_desk.c.desk_id == Desk.id)
-    .where(Desk.floor_id == bindparam("floor_id"), Desk.archived_at.is_(None))
-    .order_by(Desk.label)
-)
 SELECT_FLOOR_ID = select(Floor.id).where(
     Floor.id == bindparam("floor_id"), Floor.archived_at.is_(None)
+)
+SELECT_DESKS = (
+    select(Desk.id, Desk.label, Desk.x, Desk.y, Desk.amenities, Desk.enabled)
+    .where(Desk.floor_id == bindparam("floor_id"), Desk.archived_at.is_(None))
+    .order_by(Desk.label)
 )
 
 
@@ -65,35 +38,12 @@ def get_time_range(start: time, end: time) -> TimeRange:
     return TimeRange(start=format_time_of_day(start), end=format_time_of_day(end))
 
 
-def get_desk_state(*, is_enabled: bool, is_own: bool, is_booked: bool) -> DeskState:
+def get_desk_state(*, is_enabled: bool, usage: DeskUsage) -> DeskState:
     if not is_enabled:
         return DeskState.DISABLED
-    if is_own:
+    if usage.own_booking_id is not None:
         return DeskState.MINE
-    return DeskState.BOOKED if is_booked else DeskState.FREE
-
-
-def build_desk_availability(row: RowMapping) -> DeskAvailability:
-    own_booking_ids = row["own_booking_ids"]
-    return DeskAvailability(
-        id=row["id"],
-        label=row["label"],
-        x=row["x"],
-        y=row["y"],
-        amenities=row["amenities"],
-        state=get_desk_state(
-            is_enabled=row["enabled"],
-            is_own=bool(own_booking_ids),
-            is_booked=bool(row["booked_dates"]),
-        ),
-        booked_ranges=[get_time_range(start, end) for start, end in row["booked_hours"] or []],
-        booking_id=own_booking_ids[0] if own_booking_ids else None,
-        colleague_names=row["colleague_names"] or [],
-    )
-
-
-def has_free_desk(rows: Sequence[RowMapping], *, booking_date: date) -> bool:
-    return any(row["enabled"] and booking_date not in (row["booked_dates"] or []) for row in rows)
+    return DeskState.BOOKED if usage.dates else DeskState.FREE
 
 
 async def get_floor_availability(
@@ -104,17 +54,34 @@ async def get_floor_availability(
     query: AvailabilityQuery,
     settings: OrganizationSettings,
 ) -> FloorAvailability:
-    dates = sorted(set(query.dates))
     start, end = query.start or settings.open_time, query.end or settings.close_time
     validate_end_after_start(start=start, end=end)
     if await session.scalar(SELECT_FLOOR_ID, {"floor_id": floor_id}) is None:
         raise NotFoundError(f"floor_id={floor_id} does not exist")
-    result = await session.execute(
-        SELECT_DESKS_WITH_BOOKINGS,
-        {"floor_id": floor_id, "user_id": user_id, "dates": dates, "start": start, "end": end},
+    usage_by_desk = await load_usage_by_desk(
+        session, floor_id=floor_id, user_id=user_id, dates=query.dates, start=start, end=end
     )
-    rows = result.mappings().all()
+    rows = await session.execute(SELECT_DESKS, {"floor_id": floor_id})
+
+    desks = []
+    full_dates = set(query.dates)
+    for desk_id, label, x, y, amenities, is_enabled in rows:
+        usage = usage_by_desk.get(desk_id, NO_USAGE)
+        if is_enabled:
+            full_dates.intersection_update(usage.dates)
+        desks.append(
+            DeskAvailability(
+                id=desk_id,
+                label=label,
+                x=x,
+                y=y,
+                amenities=amenities,
+                state=get_desk_state(is_enabled=is_enabled, usage=usage),
+                booked_ranges=[get_time_range(*hours) for hours in usage.hours],
+                booking_id=usage.own_booking_id,
+                colleague_names=usage.colleague_names,
+            )
+        )
     return FloorAvailability(
-        desks=[build_desk_availability(row) for row in rows],
-        dates_with_free_desks=[value for value in dates if has_free_desk(rows, booking_date=value)],
+        desks=desks, dates_with_free_desks=sorted(set(query.dates) - full_dates)
     )

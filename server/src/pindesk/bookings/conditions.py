@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, DateTime, Uuid, any_, func, literal, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus, User, UserStatus
+from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus
 
 
 def has_status(*statuses: BookingStatus) -> ColumnElement[bool]:
@@ -40,12 +40,3 @@ def overlaps_window(
 ) -> ColumnElement[bool]:
     """Ranges are half-open, so adjacent ones do not overlap."""
     return (Booking.start < end) & (Booking.end > start)
-
-
-def is_visible_colleague_of(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
-    """Match the only users about whom an employee's routes may say anything."""
-    return (
-        User.visible_to_colleagues.is_(True)
-        & (User.status == UserStatus.ACTIVE)
-        & (User.id != user_id)
-    )

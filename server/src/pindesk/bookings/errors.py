@@ -1,4 +1,4 @@
-from pindesk.errors import ConflictError, ValidationFailedError
+from pindesk.errors import ConflictError, NotFoundError, ValidationFailedError
 
 
 class EndNotAfterStartError(ValidationFailedError):
@@ -59,3 +59,27 @@ class DeskAlreadyBookedError(ConflictError):
 
 class UserAlreadyBookedError(ConflictError):
     code = "userAlreadyBooked"
+
+
+class BookingNotChangeableError(ConflictError):
+    code = "bookingNotChangeable"
+
+
+class AlreadyCheckedInError(ConflictError):
+    code = "alreadyCheckedIn"
+
+
+class NotCheckedInError(ConflictError):
+    code = "notCheckedIn"
+
+
+class EndInPastError(ValidationFailedError):
+    code = "endInPast"
+
+
+class ColleagueNotFoundError(NotFoundError):
+    code = "colleagueNotFound"
+
+
+class ColleagueAlreadyBookedError(ConflictError):
+    code = "colleagueAlreadyBooked"

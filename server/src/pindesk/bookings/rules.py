@@ -1,9 +1,11 @@
 """The booking rules that need no database."""
 
 from datetime import date, datetime, time, timedelta
+from uuid import UUID
 
 from pindesk.bookings import errors
-from pindesk.models import OrganizationSettings
+from pindesk.bookings.check_in_window import get_check_in_window
+from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus, OrganizationSettings
 from pindesk.organization.local_time import to_instant, to_local_date
 
 TIME_STEP_MINUTES = 15
@@ -67,4 +69,24 @@ def validate_group_size(
     if booking_count > max_booking_count:
         raise errors.TooManyBookingsError(
             f"booking_count={booking_count} exceeds {max_booking_count}"
+        )
+
+
+def validate_location_open(*, location_id: UUID, is_active: bool, is_closed: bool) -> None:
+    if not is_active:
+        raise errors.LocationInactiveError(f"location_id={location_id} is inactive")
+    if is_closed:
+        raise errors.LocationClosedError(f"location_id={location_id} has a closure on the date")
+
+
+def validate_changeable(*, booking: Booking, settings: OrganizationSettings, now: datetime) -> None:
+    """Judge by the clock whether the booking is active, whether or not the status job has run."""
+    window = get_check_in_window(
+        booking_date=booking.date, start=booking.start, end=booking.end, settings=settings
+    )
+    has_ended = to_instant(booking.date, booking.end, timezone=settings.timezone) <= now
+    is_no_show = booking.status == BookingStatus.BOOKED and window.closes_at < now
+    if booking.status not in ACTIVE_STATUSES or has_ended or is_no_show:
+        raise errors.BookingNotChangeableError(
+            f"booking_id={booking.id} with status={booking.status} is not active at now={now}"
         )

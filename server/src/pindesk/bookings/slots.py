@@ -7,12 +7,15 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from asyncpg import ExclusionViolationError
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import errors
+from pindesk.bookings.rules import validate_location_open
 from pindesk.bookings.slot_statements import LOCK_SLOT, SELECT_SLOT_STATE
-from pindesk.errors import UnauthenticatedError
+from pindesk.errors import NotFoundError, UnauthenticatedError
+from pindesk.models import Booking
 
 
 @dataclass(frozen=True)
@@ -45,6 +48,19 @@ class SlotState:
     other_desk_count: int
 
 
+async def load_own_slot(session: AsyncSession, *, booking_id: UUID, user_id: UUID) -> Slot:
+    """Read the booking's slot without a lock, to learn which locks a change needs."""
+    result = await session.execute(
+        select(Booking.group_id, Booking.desk_id, Booking.date, Booking.start, Booking.end).where(
+            Booking.id == booking_id, Booking.user_id == user_id
+        )
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError(f"booking_id={booking_id} does not exist for user_id={user_id}")
+    return Slot(booking_id=booking_id, user_id=user_id, **row._asdict())
+
+
 async def lock_slot(session: AsyncSession, *, slot: Slot) -> SlotState:
     """Lock the slot's user, desk and DeskDayLock, and add the booking's id to the DeskDayLock.
 
@@ -63,12 +79,11 @@ def validate_slot_state(*, slot: Slot, state: SlotState) -> None:
     period = f"{slot.date} [{slot.start:%H:%M}, {slot.end:%H:%M})"
     if not state.is_user_active:
         raise UnauthenticatedError(f"user_id={slot.user_id} is no longer active")
-    if not state.is_location_active:
-        raise errors.LocationInactiveError(f"location_id={state.location_id} is inactive")
-    if state.is_location_closed:
-        raise errors.LocationClosedError(
-            f"location_id={state.location_id} is closed on {slot.date}"
-        )
+    validate_location_open(
+        location_id=state.location_id,
+        is_active=state.is_location_active,
+        is_closed=state.is_location_closed,
+    )
     if not state.is_desk_enabled:
         raise errors.DeskDisabledError(f"desk_id={slot.desk_id} is disabled")
     if state.has_desk_overlap:

@@ -3,5 +3,5 @@
 {% block content %}
 <p>Your booking is confirmed.</p>
 {% include "booking_list.html" %}
-<p>{% include "booking_confirmed/check_in_hint.txt" %}</p>
+<p>{% include "check_in_hint.txt" %}</p>
 {% endblock %}

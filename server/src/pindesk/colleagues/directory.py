@@ -1,0 +1,59 @@
+"""Lists of the colleagues who have opted in: favourites first, then by name."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, select, true, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.bookings.visibility import is_visible_colleague_of
+from pindesk.colleagues.schemas import Colleague, ColleaguePage
+from pindesk.models import FavoriteColleague, User
+from pindesk.pagination import PAGE_SIZE, decode_cursor, split_page
+from pindesk.schemas import Name, Schema
+
+
+class ColleagueSortKey(Schema):
+    is_favorite: bool
+    name: Name
+    id: UUID
+
+
+def fold_text(value: SQLColumnExpression[str] | str) -> ColumnElement[str]:
+    """Remove differences of case and accents."""
+    return func.lower(func.unaccent(value))
+
+
+def matches_search(search: str) -> ColumnElement[bool]:
+    word_matches = (
+        func.strpos(fold_text(User.name), fold_text(word)) > 0 for word in search.split()
+    )
+    return and_(true(), *word_matches)
+
+
+async def get_colleague_page(
+    session: AsyncSession, *, user_id: UUID, condition: ColumnElement[bool], cursor: str | None
+) -> ColleaguePage:
+    is_favorite = exists().where(
+        FavoriteColleague.user_id == user_id, FavoriteColleague.colleague_id == User.id
+    )
+    sort_columns = (~is_favorite, fold_text(User.name), User.id)
+    statement = (
+        select(User.id, User.name, is_favorite.label("is_favorite"))
+        .where(is_visible_colleague_of(user_id), condition)
+        .order_by(*sort_columns)
+        .limit(PAGE_SIZE + 1)
+    )
+    if cursor:
+        key = decode_cursor(cursor, key_class=ColleagueSortKey)
+        last_key = tuple_(not key.is_favorite, fold_text(key.name), key.id)
+        statement = statement.where(tuple_(*sort_columns) > last_key)
+    colleagues = [Colleague.model_validate(row) for row in await session.execute(statement)]
+    items, next_cursor = split_page(colleagues, key_class=ColleagueSortKey)
+    return ColleaguePage(items=items, next_cursor=next_cursor)
+
+
+async def count_colleagues(
+    session: AsyncSession, *, user_id: UUID, condition: ColumnElement[bool]
+) -> int:
+    statement = select(func.count(User.id)).where(is_visible_colleague_of(user_id), condition)
+    return (await session.scalars(statement)).one()
