@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from pindesk.auth.locks import lock_user
 from pindesk.auth.sessions import Authentication, authenticate_token
 from pindesk.dependencies import DatabaseSession, Now
 from pindesk.errors import ForbiddenError, UnauthenticatedError
@@ -38,7 +39,14 @@ async def require_active_user(authentication: CurrentAuthentication) -> User:
     return user
 
 
+async def lock_session_user(
+    authentication: CurrentAuthentication, session: DatabaseSession
+) -> User:
+    return await lock_user(session, user_id=authentication.user.id)
+
+
 SessionUser = Annotated[User, Depends(get_session_user)]
+LockedSessionUser = Annotated[User, Depends(lock_session_user)]
 ActiveUser = Annotated[User, Depends(require_active_user)]
 
 

@@ -5,12 +5,16 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pindesk.auth.locks import lock_key
 from pindesk.auth.tokens import hash_token
 from pindesk.errors import RateLimitedError
 from pindesk.models import RateLimitEvent
+
+RESEND_INTERVAL = timedelta(seconds=60)
+MAX_MESSAGES_PER_HOUR = 5
 
 
 @dataclass(frozen=True)
@@ -22,6 +26,17 @@ class RateLimit:
     def hash_key(self, subject: str) -> str:
         """Subjects are email addresses and mobile numbers, so only a hash is stored."""
         return hash_token(f"{self.name}:{subject}")
+
+
+SubjectsByLimit = dict[RateLimit, str]
+
+
+def create_resend_limit(name: str) -> RateLimit:
+    return RateLimit(name, max_count=1, window=RESEND_INTERVAL)
+
+
+def create_hourly_limit(name: str, max_count: int = MAX_MESSAGES_PER_HOUR) -> RateLimit:
+    return RateLimit(name, max_count=max_count, window=timedelta(hours=1))
 
 
 async def get_retry_after_seconds(
@@ -47,7 +62,7 @@ async def consume_rate_limit(
     """
     key_hash = limit.hash_key(subject)
     # Without the lock, concurrent requests would all see the same count.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key_hash))))
+    await lock_key(session, key=key_hash)
     retry_after = await get_retry_after_seconds(session, limit=limit, subject=subject, now=now)
     if retry_after:
         raise RateLimitedError(
@@ -57,6 +72,31 @@ async def consume_rate_limit(
     event = RateLimitEvent(id=uuid4(), key_hash=key_hash, expires_at=now + limit.window)
     session.add(event)
     return event.id
+
+
+async def get_longest_retry_after_seconds(
+    session: AsyncSession, *, limits: SubjectsByLimit, now: datetime
+) -> int:
+    return max(
+        [
+            await get_retry_after_seconds(session, limit=limit, subject=subject, now=now)
+            for limit, subject in limits.items()
+        ]
+    )
+
+
+async def consume_rate_limits(
+    session: AsyncSession, *, limits: SubjectsByLimit, now: datetime
+) -> None:
+    """Record one use of each limit. A refusal reports the time until all of them allow one."""
+    retry_after = await get_longest_retry_after_seconds(session, limits=limits, now=now)
+    if retry_after:
+        raise RateLimitedError(
+            f"one of limits={[limit.name for limit in limits]} is exhausted",
+            retry_after_seconds=retry_after,
+        )
+    for limit, subject in limits.items():
+        await consume_rate_limit(session, limit=limit, subject=subject, now=now)
 
 
 async def refund_rate_limit(session: AsyncSession, *, event_id: UUID) -> None:

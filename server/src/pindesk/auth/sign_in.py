@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.auth.errors import AccountDisabledError, InvalidCredentialsError
+from pindesk.auth.errors import AccountDisabledError, InvalidCredentialsError, WrongPasswordError
 from pindesk.auth.passwords import verify_password
 from pindesk.auth.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
 from pindesk.models import User, UserStatus
@@ -47,3 +47,12 @@ async def authenticate_credentials(
     if user.status == UserStatus.DISABLED:
         raise AccountDisabledError(f"user_id={user.id} is disabled")
     return user
+
+
+async def confirm_password(
+    session: AsyncSession, *, user: User, password: str, now: datetime
+) -> None:
+    """Lock `user` if `password` is theirs. Commits the session, so call it before any write."""
+    match = await find_user_by_credentials(session, email=user.email, password=password, now=now)
+    if match is not user:
+        raise WrongPasswordError(f"password does not match user_id={user.id}")

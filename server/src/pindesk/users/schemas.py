@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from pindesk.auth.field_types import Password
 from pindesk.models import UserRole, UserStatus
 from pindesk.schemas import Schema
 
@@ -18,3 +19,7 @@ class User(Schema):
     status: UserStatus
     visible_to_colleagues: bool | None = Field(description="Null until the user has answered.")
     created_at: datetime
+
+
+class AccountDeletionRequest(Schema):
+    password: Password
