@@ -1,0 +1,39 @@
+"""The date range, location and floor that a report or an export covers."""
+
+from datetime import date, timedelta
+
+from sqlalchemy import ColumnElement
+
+from pindesk.models import Floor
+from pindesk.reports.errors import DateRangeReversedError, DateRangeTooLongError
+from pindesk.reports.schemas import ReportQuery
+
+MAX_RANGE_DAYS = 366
+
+
+def count_days(start_date: date, end_date: date) -> int:
+    return (end_date - start_date).days + 1
+
+
+def list_dates(start_date: date, end_date: date) -> list[date]:
+    return [start_date + timedelta(days=index) for index in range(count_days(start_date, end_date))]
+
+
+def validate_date_range(query: ReportQuery) -> None:
+    if query.end_date < query.start_date:
+        raise DateRangeReversedError(
+            f"end_date={query.end_date} is before start_date={query.start_date}"
+        )
+    day_count = count_days(query.start_date, query.end_date)
+    if day_count > MAX_RANGE_DAYS:
+        raise DateRangeTooLongError(f"day_count={day_count} exceeds {MAX_RANGE_DAYS}")
+
+
+def build_floor_conditions(query: ReportQuery) -> list[ColumnElement[bool]]:
+    """Archived floors match too, because their history still counts."""
+    conditions = []
+    if query.location_id is not None:
+        conditions.append(Floor.location_id == query.location_id)
+    if query.floor_id is not None:
+        conditions.append(Floor.id == query.floor_id)
+    return conditions
