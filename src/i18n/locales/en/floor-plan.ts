@@ -1,1 +1,25 @@
-export const floorPlan = {} as const;
+export const floorPlan = {
+  label: 'Floor plan',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  resetZoom: 'Show the whole floor',
+  imageMissing: 'This floor has no plan yet',
+  imageFailed: 'The plan didn’t load',
+  reloadImage: 'Load the plan again',
+  states: {
+    free: 'Free',
+    booked: 'Booked',
+    mine: 'Mine',
+    disabled: 'Disabled',
+    unknown: 'Unknown',
+  },
+  amenities: {
+    window: 'Window',
+    quietZone: 'Quiet zone',
+    standingDesk: 'Standing desk',
+    monitor: 'Monitor',
+    dualMonitor: 'Two monitors',
+    dockingStation: 'Docking station',
+    accessible: 'Accessible',
+  },
+} as const;

@@ -1,0 +1,84 @@
+import {
+  Gesture,
+  type ComposedGesture,
+  type PanGesture,
+  type PinchGesture,
+} from 'react-native-gesture-handler';
+import { cancelAnimation, withDecay } from 'react-native-reanimated';
+import {
+  clampTransform,
+  getPanBounds,
+  zoomAbout,
+  type PlanLayout,
+  type PlanTransform,
+} from '../../utils/plan-geometry';
+import type { PinDrag } from './usePinDrag';
+import type { CameraValues } from './usePlanCamera';
+
+function readTransform({ scale, x, y }: CameraValues, layout: PlanLayout): PlanTransform {
+  'worklet';
+  return clampTransform({ scale: scale.get(), x: x.get(), y: y.get() }, layout);
+}
+
+function createPinchGesture(camera: CameraValues, layout: PlanLayout): PinchGesture {
+  const { scale, x, y, activeGestureCount } = camera;
+
+  return Gesture.Pinch()
+    .withTestId('plan-pinch')
+    .onStart(() => activeGestureCount.set(activeGestureCount.get() + 1))
+    .onChange(({ focalX, focalY, scaleChange }) => {
+      const zoom = { position: { x: focalX, y: focalY }, factor: scaleChange };
+      const next = zoomAbout(readTransform(camera, layout), zoom, layout);
+      scale.set(next.scale);
+      x.set(next.x);
+      y.set(next.y);
+    })
+    .onEnd(() => activeGestureCount.set(activeGestureCount.get() - 1));
+}
+
+function createPanGesture(camera: CameraValues, layout: PlanLayout, drag: PinDrag): PanGesture {
+  const { scale, x, y, activeGestureCount } = camera;
+
+  return Gesture.Pan()
+    .withTestId('plan-pan')
+    .averageTouches(true)
+    .onBegin(event => drag.recordTouch(event))
+    .onStart(({ numberOfPointers }) => {
+      activeGestureCount.set(activeGestureCount.get() + 1);
+      cancelAnimation(scale);
+      if (numberOfPointers === 1) {
+        drag.start();
+      }
+    })
+    .onChange(event => {
+      if (drag.isActive()) {
+        drag.moveTo(event);
+        return;
+      }
+      const current = readTransform(camera, layout);
+      x.set(current.x + event.changeX);
+      y.set(current.y + event.changeY);
+    })
+    .onEnd(({ velocityX, velocityY }, isCompleted) => {
+      activeGestureCount.set(activeGestureCount.get() - 1);
+      if (drag.isActive()) {
+        drag.finish(isCompleted);
+        return;
+      }
+      const bounds = getPanBounds(scale.get(), layout);
+      x.set(withDecay({ velocity: velocityX, clamp: bounds.x }));
+      y.set(withDecay({ velocity: velocityY, clamp: bounds.y }));
+    });
+}
+
+/** Both gestures run on the UI thread. A pan that starts on a draggable pin moves that pin. */
+export function createPanAndPinchGesture(
+  camera: CameraValues,
+  layout: PlanLayout,
+  drag: PinDrag,
+): ComposedGesture {
+  return Gesture.Simultaneous(
+    createPinchGesture(camera, layout),
+    createPanGesture(camera, layout, drag),
+  );
+}
