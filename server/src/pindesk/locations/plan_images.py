@@ -26,7 +26,7 @@ class EncodedPlan:
 
 
 def create_thumbnail(image: Image.Image) -> bytes:
-    """Return a square crop of `image`. CPU-bound, so a route calls it in a thread."""
+    """Return a square crop of `image`."""
     output = BytesIO()
     ImageOps.fit(image.convert("RGB"), THUMBNAIL_SIZE).save(output, "WEBP")
     return output.getvalue()

@@ -1,0 +1,75 @@
+"""Creation and updates of locations and floors."""
+
+from datetime import datetime
+from operator import attrgetter
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pindesk.bookings.locks import lock_desks
+from pindesk.locations.admin_schemas import FloorUpdate, LocationUpdate
+from pindesk.locations.locks import lock_floor, lock_floors, lock_location
+from pindesk.locations.queries import get_floor
+from pindesk.models import Base, Desk, Floor, Location
+from pindesk.schemas import Schema
+
+
+def apply_changes(row: Base, changes: Schema) -> None:
+    for name, value in changes.model_dump(exclude_none=True).items():
+        setattr(row, name, value)
+
+
+async def create_location(
+    session: AsyncSession, *, name: str, city: str, now: datetime
+) -> Location:
+    location = Location(name=name, city=city, created_at=now)
+    session.add(location)
+    await session.flush()
+    return location
+
+
+async def update_location(
+    session: AsyncSession, *, location_id: UUID, changes: LocationUpdate
+) -> None:
+    location = await lock_location(session, location_id=location_id)
+    if changes.active is False:
+        # A booking checks its location only after it has locked its desk.
+        floor_ids = select(Floor.id).where(Floor.location_id == location_id)
+        await lock_desks(session, condition=Desk.floor_id.in_(floor_ids))
+    apply_changes(location, changes)
+
+
+async def create_floor(
+    session: AsyncSession, *, location_id: UUID, name: str, now: datetime
+) -> Floor:
+    """Add a floor after the location's other floors."""
+    await lock_location(session, location_id=location_id)
+    next_order = await session.scalar(
+        select(func.coalesce(func.max(Floor.order) + 1, 0)).where(
+            Floor.location_id == location_id, Floor.archived_at.is_(None)
+        )
+    )
+    floor = Floor(location_id=location_id, name=name, order=next_order, created_at=now)
+    session.add(floor)
+    await session.flush()
+    return floor
+
+
+async def move_floor(session: AsyncSession, *, floor: Floor, index: int) -> None:
+    is_sibling = (Floor.location_id == floor.location_id) & (Floor.id != floor.id)
+    floors = sorted(await lock_floors(session, condition=is_sibling), key=attrgetter("order"))
+    for order, ordered_floor in enumerate([*floors[:index], floor, *floors[index:]]):
+        ordered_floor.order = order
+
+
+async def update_floor(session: AsyncSession, *, floor_id: UUID, changes: FloorUpdate) -> Floor:
+    location_id = (await get_floor(session, floor_id=floor_id)).location_id
+    # A move renumbers every floor of the location, so two moves must not interleave.
+    await lock_location(session, location_id=location_id)
+    floor = await lock_floor(session, floor_id=floor_id)
+    if changes.order is not None:
+        await move_floor(session, floor=floor, index=changes.order)
+    if changes.name is not None:
+        floor.name = changes.name
+    return floor

@@ -1,0 +1,34 @@
+from pindesk.errors import ConflictError, ValidationFailedError
+
+
+class HasActiveBookingsError(ConflictError):
+    code = "hasActiveBookings"
+
+
+class DeskLabelTakenError(ConflictError):
+    code = "deskLabelTaken"
+    field = "label"
+
+
+class PlanEmptyError(ValidationFailedError):
+    code = "planEmpty"
+
+
+class PlanFormatUnsupportedError(ValidationFailedError):
+    code = "planFormatUnsupported"
+
+
+class PlanDamagedError(ValidationFailedError):
+    code = "planDamaged"
+
+
+class PlanEncryptedError(ValidationFailedError):
+    code = "planEncrypted"
+
+
+class PlanTooManyPixelsError(ValidationFailedError):
+    code = "planTooManyPixels"
+
+
+class PlanTooComplexError(ValidationFailedError):
+    code = "planTooComplex"
