@@ -11,6 +11,7 @@ from pindesk.bookings.deactivation import cancel_bookings, count_cancellable_boo
 from pindesk.bookings.locks import lock_desks
 from pindesk.locations.closure_errors import ClosureEndsBeforeStartError, ClosureOutOfRangeError
 from pindesk.locations.closure_schemas import ClosurePeriod, ClosureRequest
+from pindesk.locations.locks import lock_location
 from pindesk.models import (
     Booking,
     CancellationReason,
@@ -67,6 +68,7 @@ async def close_location(
 ) -> int:
     """Return how many bookings were cancelled. An already closed date takes the new reason."""
     validate_closure_period(closure, today=to_local_date(now, timezone=settings.timezone))
+    await lock_location(session, location_id=location_id)
     floor_ids = select(Floor.id).where(Floor.location_id == location_id)
     await lock_desks(session, condition=Desk.floor_id.in_(floor_ids))
     await session.execute(
@@ -93,6 +95,7 @@ async def reopen_location(
     session: AsyncSession, *, location_id: UUID, period: ClosurePeriod, today: date
 ) -> None:
     """Past dates stay closed, so that occupancy reports keep leaving them out."""
+    await lock_location(session, location_id=location_id)
     await session.execute(
         delete(LocationClosure).where(
             LocationClosure.location_id == location_id,

@@ -6,23 +6,14 @@ from fastapi import APIRouter, Depends, Query
 
 from pindesk.auth.dependencies import CurrentSettings, require_admin
 from pindesk.dependencies import DatabaseSession, Now
-from pindesk.errors import NotFoundError
 from pindesk.locations.closure_schemas import ClosureImpact, ClosurePeriod, ClosureRequest
 from pindesk.locations.closures import close_location, count_closure_bookings, reopen_location
-from pindesk.models import Location
 from pindesk.organization.local_time import to_local_date
-
-
-async def require_location(location_id: UUID, session: DatabaseSession) -> None:
-    location = await session.get(Location, location_id)
-    if location is None or location.archived_at is not None:
-        raise NotFoundError(f"location_id={location_id} does not exist")
-
 
 router = APIRouter(
     prefix="/admin/locations/{location_id}/closures",
     tags=["locations"],
-    dependencies=[Depends(require_admin), Depends(require_location)],
+    dependencies=[Depends(require_admin)],
 )
 
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from zoneinfo import available_timezones
 
 from sqlalchemy import column, select, table
@@ -7,6 +8,7 @@ from pindesk.bookings.rules import to_minute_of_day
 from pindesk.models import OrganizationSettings
 from pindesk.organization import errors
 from pindesk.organization.admin_schemas import SettingsUpdate
+from pindesk.organization.weekday_history import record_weekday_change
 
 # PostgreSQL reads a name without a region, such as CET, as a fixed offset with no summer time.
 PYTHON_TIMEZONES = {name for name in available_timezones() if "/" in name} | {"UTC"}
@@ -32,12 +34,14 @@ def validate_booking_hours(settings: OrganizationSettings) -> None:
 
 
 async def apply_settings_update(
-    session: AsyncSession, *, settings: OrganizationSettings, update: SettingsUpdate
+    session: AsyncSession, *, settings: OrganizationSettings, update: SettingsUpdate, now: datetime
 ) -> None:
     if update.timezone is not None:
         await validate_timezone(session, timezone=update.timezone)
     # Without the lock, two valid updates could combine into invalid hours.
     await session.refresh(settings, with_for_update=True)
+    if update.bookable_weekdays not in (None, settings.bookable_weekdays):
+        await record_weekday_change(session, settings=settings, now=now)
     for name, value in update.model_dump(exclude_none=True).items():
         setattr(settings, name, value)
     if "retention_days" in update.model_fields_set:
