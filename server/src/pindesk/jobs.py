@@ -14,6 +14,11 @@ from pindesk.bookings.status_jobs import complete_ended_bookings, mark_no_shows
 from pindesk.context import AppContext
 from pindesk.mail.delivery import deliver_next_email
 from pindesk.mail.outbox import purge_emails_of_deleted_users
+from pindesk.retention import (
+    purge_abandoned_registrations,
+    purge_old_emails,
+    unlink_expired_bookings,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -38,6 +43,9 @@ JOBS = [
     Job(complete_ended_bookings, interval_seconds=15),
     Job(purge_expired_credentials, interval_seconds=600),
     Job(purge_empty_desk_day_locks, interval_seconds=3600),
+    Job(unlink_expired_bookings, interval_seconds=3600),
+    Job(purge_abandoned_registrations, interval_seconds=3600),
+    Job(purge_old_emails, interval_seconds=3600),
     # Jobs that queue email come before delivery, so that one `run_all` also sends their emails.
     Job(deliver_next_email, interval_seconds=1),
     Job(purge_emails_of_deleted_users, interval_seconds=60),
