@@ -1,1 +1,3 @@
-export const platform = {} as const;
+export const platform = {
+  reminderChannel: 'Check-in reminders',
+} as const;
