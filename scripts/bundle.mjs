@@ -1,0 +1,47 @@
+// Builds the Hermes release bundle of each platform into build/, and checks its content and size.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+
+const MAX_BYTECODE_BYTES = 9_000_000;
+const DEVELOPMENT_SOURCE = /^\/(dev|e2e|test)\/|\.test\.tsx?$|\/react-native-web\//;
+
+function buildBundle(platform, outputDirectory) {
+  const options = [
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    '--bytecode',
+    `--bundle-output=${outputDirectory}/main.jsbundle`,
+    `--sourcemap-output=${outputDirectory}/main.map`,
+    `--assets-dest=${outputDirectory}`,
+  ];
+  execFileSync('scripts/expo.sh', ['export:embed', ...options], { stdio: 'inherit' });
+}
+
+function checkSources(sourceMapPath) {
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  assert(
+    sources.includes('/App.tsx'),
+    `${sourceMapPath} does not list paths from the project root`,
+  );
+
+  const developmentSources = sources.filter(source => DEVELOPMENT_SOURCE.test(source));
+  assert(
+    developmentSources.length === 0,
+    `${sourceMapPath} lists development files: ${developmentSources.join(', ')}`,
+  );
+}
+
+function checkSize(bundlePath) {
+  const { size } = statSync(bundlePath);
+  console.log(`${bundlePath}: ${size} bytes of bytecode, limit ${MAX_BYTECODE_BYTES}`);
+  assert(size <= MAX_BYTECODE_BYTES, `${bundlePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
+}
+
+for (const platform of ['android', 'ios']) {
+  const outputDirectory = `build/${platform}`;
+  buildBundle(platform, outputDirectory);
+  checkSources(`${outputDirectory}/main.map`);
+  checkSize(`${outputDirectory}/main.jsbundle`);
+}
