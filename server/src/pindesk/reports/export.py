@@ -10,7 +10,7 @@ from sqlalchemy import RowMapping, select
 
 from pindesk.database import SessionFactory
 from pindesk.models import Booking, BookingStatus, Desk, Floor, Location
-from pindesk.reports.filters import build_floor_conditions
+from pindesk.reports.filters import build_scope_conditions
 from pindesk.reports.schemas import ReportQuery
 from pindesk.schemas import format_time_of_day
 
@@ -75,7 +75,8 @@ async def stream_bookings_csv(
     # Without the byte order mark, Excel decodes the file in the system's legacy code page.
     yield codecs.BOM_UTF8 + encode_rows([HEADER])
     statement = SELECT_EXPORT_ROWS.where(
-        Booking.date.between(query.start_date, query.end_date), *build_floor_conditions(query)
+        Booking.date.between(query.start_date, query.end_date),
+        *build_scope_conditions(query, location_id=Booking.location_id, floor_id=Booking.floor_id),
     )
     # The request's own session closes before the response body is sent.
     async with session_factory() as session:

@@ -1,10 +1,11 @@
 """The date range, location and floor that a report or an export covers."""
 
 from datetime import date, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
 
-from pindesk.models import Floor
 from pindesk.reports.errors import DateRangeReversedError, DateRangeTooLongError
 from pindesk.reports.schemas import ReportQuery
 
@@ -29,11 +30,13 @@ def validate_date_range(query: ReportQuery) -> None:
         raise DateRangeTooLongError(f"day_count={day_count} exceeds {MAX_RANGE_DAYS}")
 
 
-def build_floor_conditions(query: ReportQuery) -> list[ColumnElement[bool]]:
-    """Archived floors match too, because their history still counts."""
+def build_scope_conditions(
+    query: ReportQuery, *, location_id: Mapped[UUID], floor_id: Mapped[UUID]
+) -> list[ColumnElement[bool]]:
+    """Archived locations and floors match too, because their history still counts."""
     conditions = []
     if query.location_id is not None:
-        conditions.append(Floor.location_id == query.location_id)
+        conditions.append(location_id == query.location_id)
     if query.floor_id is not None:
-        conditions.append(Floor.id == query.floor_id)
+        conditions.append(floor_id == query.floor_id)
     return conditions

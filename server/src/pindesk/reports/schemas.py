@@ -21,6 +21,7 @@ class WeekdayOccupancy(Schema):
 class DeskOccupancy(Schema):
     id: UUID
     label: str
+    floor_id: UUID
     floor_name: str
     location_name: str
     x: float

@@ -10,8 +10,8 @@ from sqlalchemy import Subquery, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings.conditions import has_status
-from pindesk.models import Booking, BookingStatus, Floor, LocationClosure
-from pindesk.reports.filters import build_floor_conditions
+from pindesk.models import Booking, BookingStatus, LocationClosure
+from pindesk.reports.filters import build_scope_conditions
 from pindesk.reports.schemas import ReportQuery
 
 HAS_CHECKED_IN = has_status(BookingStatus.CHECKED_IN, BookingStatus.COMPLETED)
@@ -38,9 +38,10 @@ def select_booked_desk_days(query: ReportQuery, *, bookable_dates: Sequence[date
             func.count().filter(HAS_CHECKED_IN).label("check_in_count"),
             func.count().filter(has_status(BookingStatus.NO_SHOW)).label("no_show_count"),
         )
-        .join_from(Booking, Floor)
         .where(
-            *build_floor_conditions(query),
+            *build_scope_conditions(
+                query, location_id=Booking.location_id, floor_id=Booking.floor_id
+            ),
             Booking.date.in_(bookable_dates),
             ~has_status(BookingStatus.CANCELLED),
             ~IS_ON_CLOSED_DAY,
