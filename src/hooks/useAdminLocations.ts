@@ -60,8 +60,8 @@ export function useUpdateLocation(
   return useLocationMutation(changes => updateLocation(locationId, changes));
 }
 
-export function useDeleteLocation(locationId: string): ApiMutation<void> {
-  return useLocationMutation(() => deleteLocation(locationId));
+export function useDeleteLocation(): ApiMutation<void, string> {
+  return useLocationMutation(deleteLocation);
 }
 
 export function useCreateFloor(locationId: string): ApiMutation<Floor, Schema<'FloorCreate'>> {
@@ -72,6 +72,6 @@ export function useUpdateFloor(floorId: string): ApiMutation<Floor, Schema<'Floo
   return useLocationMutation(changes => updateFloor(floorId, changes));
 }
 
-export function useDeleteFloor(floorId: string): ApiMutation<void> {
-  return useLocationMutation(() => deleteFloor(floorId));
+export function useDeleteFloor(): ApiMutation<void, string> {
+  return useLocationMutation(deleteFloor);
 }

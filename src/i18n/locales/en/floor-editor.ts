@@ -1,5 +1,84 @@
 import type { ErrorTranslations } from '../../error-translations';
 
-export const floorEditor = {} as const;
+export const floorEditor = {
+  title: 'Floor',
+  missingTitle: 'This floor was deleted',
+  missingDescription: 'Go back to choose another one.',
+  hintsByRowStep: {
+    inactive: 'Tap to add a desk. Drag a desk to move it.',
+    awaitingStart: 'Tap the first desk of the row.',
+    awaitingEnd: 'Now tap the last desk of the row.',
+    ready: '{{firstLabel}} to {{lastLabel}}. Drag an end to adjust.',
+  },
+  offlineHint: 'You can edit again once you’re online.',
+  undo: 'Undo',
+  nextLabel: {
+    title: 'Next label',
+    change: 'Next label: {{label}}',
+    subtitle: 'New desks count up from here, like B-01, B-02, B-03.',
+  },
+  row: {
+    start: 'Add a row',
+    cancel: 'Cancel this row',
+    decrease: 'Fewer desks',
+    increase: 'More desks',
+    confirm: 'Add row',
+  },
+  search: {
+    title: 'Find a desk',
+    field: 'Search by label',
+    noMatch: 'No desk has that label.',
+    moreMatches: '{{hiddenCount}} more. Type a label to narrow them down.',
+  },
+  desk: {
+    label: 'Desk label',
+    labelRequired: 'Enter a label.',
+    enabled: 'Enabled',
+    code: 'QR code',
+    delete: 'Delete desk',
+    deleteDescription: 'Its sticker stops working. Past bookings are kept.',
+    disableTitle: 'Disable desk {{label}}?',
+    disableDescription_one: 'This cancels {{count}} booking. We’ll email the person who made it.',
+    disableDescription_other: 'This cancels {{count}} bookings. We’ll email everyone affected.',
+    disable: 'Disable desk',
+  },
+  code: {
+    title: 'Desk code',
+    subtitle: 'Stick it on the desk so people can check in.',
+    share: 'Share or print',
+    printAll: 'Print all {{deskCount}} on this floor',
+    printFloor: 'Print desk stickers',
+    replace: 'Replace this code',
+    replaceTitle: 'Replace the code for {{label}}?',
+    replaceDescription: 'The old sticker stops working straight away, so print the new one next.',
+    replaceConfirm: 'Replace code',
+    deskFileName: 'Desk {{label}} sticker',
+    floorFileName: '{{name}} desk stickers',
+  },
+  plan: {
+    emptyTitle: 'Upload the floor plan',
+    emptyDescription: 'Then tap it to place the desks.',
+    replace: 'Replace the plan',
+    replaceSubtitle: 'Desks and their codes stay as they are.',
+    chooseFile: 'Choose a file',
+    choosePhoto: 'Choose a photo',
+    formats: 'PDF, PNG, JPEG or WebP, up to 25 MB',
+    uploading: 'Uploading the plan…',
+    preparing: 'Preparing the plan…',
+    replaced: 'Plan replaced',
+    shapeChangedTitle: 'This plan is a different shape',
+    shapeChangedDescription: 'The desks may no longer line up. Drag any that are out of place.',
+    checkDesks: 'Check the desks',
+  },
+} as const;
 
-export const floorEditorErrors = {} as const satisfies ErrorTranslations;
+export const floorEditorErrors = {
+  deskLabelTaken: 'Another desk on this floor has that label.',
+  payloadTooLarge: 'That file is over 25 MB. Choose a smaller one.',
+  planEmpty: 'That file is empty. Choose another one.',
+  planFormatUnsupported: 'That file isn’t a PDF, PNG, JPEG or WebP.',
+  planDamaged: 'That file is damaged or incomplete. Download or export it again.',
+  planEncrypted: 'That PDF needs a password. Export a copy without one.',
+  planTooManyPixels: 'That image is over 100 megapixels. Export a smaller one.',
+  planTooComplex: 'That file is too complex to open. Export the plan as a PNG instead.',
+} as const satisfies ErrorTranslations;

@@ -1,0 +1,35 @@
+// Nine digits at most, so that the number is always a safe integer.
+const LAST_NUMBER_PATTERN = /\d{1,9}(?=\D*$)/;
+
+interface LabelledDesk {
+  label: string;
+}
+
+/** Adds one to the last number in `label` and keeps its padding: A-09 becomes A-10. */
+export function incrementLabel(label: string): string {
+  if (!LAST_NUMBER_PATTERN.test(label)) {
+    return `${label} 2`;
+  }
+  return label.replace(LAST_NUMBER_PATTERN, digits =>
+    String(Number(digits) + 1).padStart(digits.length, '0'),
+  );
+}
+
+export function isLabelUsed(label: string, desks: LabelledDesk[]): boolean {
+  return desks.some(desk => desk.label.toLowerCase() === label.toLowerCase());
+}
+
+/** Counts up from `startLabel` to the first label that none of `desks` has. */
+export function findUnusedLabel(startLabel: string, desks: LabelledDesk[]): string {
+  let label = startLabel;
+  while (isLabelUsed(label, desks)) {
+    label = incrementLabel(label);
+  }
+  return label;
+}
+
+/** Ignores case and separators, so "c04" finds C-04. */
+export function matchesLabelSearch(label: string, search: string): boolean {
+  const normalizeText = (text: string): string => text.toLowerCase().replace(/[\s._/-]/g, '');
+  return normalizeText(label).includes(normalizeText(search));
+}
