@@ -5,7 +5,9 @@ import { createFakeState, type FakeState } from './fake-state';
 import { createAccountRoutes } from './routes/account-routes';
 import { createAdminLocationRoutes } from './routes/admin-location-routes';
 import { createAdminOfficeRoutes } from './routes/admin-office-routes';
+import { createBookingGroupRoutes } from './routes/booking-group-routes';
 import { createBookingLifecycleRoutes } from './routes/booking-lifecycle-routes';
+import { createColleagueRoutes } from './routes/colleague-routes';
 import { createDeskSelectionRoutes } from './routes/desk-selection-routes';
 import { createOrganizationRoutes } from './routes/organization-routes';
 import { createReportRoutes } from './routes/report-routes';
@@ -15,7 +17,9 @@ const ROUTE_FACTORIES: ((state: FakeState, switches: FakeSwitches) => FakeRoute[
   createAccountRoutes,
   createAdminLocationRoutes,
   createAdminOfficeRoutes,
+  createBookingGroupRoutes,
   createBookingLifecycleRoutes,
+  createColleagueRoutes,
   createDeskSelectionRoutes,
   createOrganizationRoutes,
   createReportRoutes,
