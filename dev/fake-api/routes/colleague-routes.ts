@@ -35,12 +35,20 @@ export function createColleagueRoutes(state: FakeState): FakeRoute[] {
         .filter(colleague => colleague.bookings.length > 0);
       return { items, nextCursor: null, totalCount: items.length };
     }),
-    defineRoute('put', '/me/favorite-colleagues/{colleague_id}', ({ path, requireUser }) => {
-      favoriteKeys.add(`${requireUser().id}/${path.colleague_id}`);
-    }),
-    defineRoute('delete', '/me/favorite-colleagues/{colleague_id}', ({ path, requireUser }) => {
-      favoriteKeys.delete(`${requireUser().id}/${path.colleague_id}`);
-    }),
+    defineRoute(
+      'put',
+      '/me/favorite-colleagues/{colleague_id}',
+      ({ path, requireUser }): undefined => {
+        favoriteKeys.add(`${requireUser().id}/${path.colleague_id}`);
+      },
+    ),
+    defineRoute(
+      'delete',
+      '/me/favorite-colleagues/{colleague_id}',
+      ({ path, requireUser }): undefined => {
+        favoriteKeys.delete(`${requireUser().id}/${path.colleague_id}`);
+      },
+    ),
     defineRoute('put', '/me/visibility', ({ body, requireUser }) =>
       Object.assign(requireUser(), body),
     ),

@@ -41,10 +41,10 @@ export function createDeskSelectionRoutes(state: FakeState): FakeRoute[] {
         mostBookedDesks: [...deskIdsByFloor].map(([floorId, deskId]) => ({ floorId, deskId })),
       };
     }),
-    defineRoute('put', '/me/favorite-desks/{desk_id}', ({ path, requireUser }) => {
+    defineRoute('put', '/me/favorite-desks/{desk_id}', ({ path, requireUser }): undefined => {
       favoriteKeys.add(`${requireUser().id}/${path.desk_id}`);
     }),
-    defineRoute('delete', '/me/favorite-desks/{desk_id}', ({ path, requireUser }) => {
+    defineRoute('delete', '/me/favorite-desks/{desk_id}', ({ path, requireUser }): undefined => {
       favoriteKeys.delete(`${requireUser().id}/${path.desk_id}`);
     }),
   ];
