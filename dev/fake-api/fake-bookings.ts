@@ -1,11 +1,16 @@
 import moment from 'moment-timezone';
 import type { Schema } from '../../src/types/api';
-import { requireById } from './fake-route';
-import type { FakeState } from './fake-state';
+import { hasOverlap } from '../../src/utils/times-of-day';
+import { requireById, type FakeRequest } from './fake-route';
+import type { FakeDesk, FakeState } from './fake-state';
 
 type Booking = Schema<'Booking'>;
 type BookingFields = Pick<Booking, 'userId' | 'deskId' | 'date' | 'start' | 'end'> &
   Partial<Booking>;
+type DeskPlacement = Pick<
+  Booking,
+  'deskLabel' | 'deskX' | 'deskY' | 'floorId' | 'floorName' | 'locationId' | 'locationName' | 'city'
+>;
 
 export function isActiveBooking({ status }: Booking): boolean {
   return status === 'booked' || status === 'checkedIn';
@@ -22,19 +27,30 @@ export function computeCheckInWindow(
   };
 }
 
-/** Adds a booking to `state` without checking any rule. */
-export function insertBooking(state: FakeState, fields: BookingFields): Booking {
-  const desk = requireById(state.desks, fields.deskId);
+export function listOverlappingBookings(
+  state: FakeState,
+  slot: Pick<Booking, 'date' | 'start' | 'end'>,
+): Booking[] {
+  return state.bookings.filter(
+    booking => isActiveBooking(booking) && booking.date === slot.date && hasOverlap(booking, slot),
+  );
+}
+
+export function requireOwnBooking(state: FakeState, { path, requireUser }: FakeRequest): Booking {
+  const user = requireUser();
+  return requireById(
+    state.bookings.filter(({ userId }) => userId === user.id),
+    path.booking_id,
+  );
+}
+
+export function getDeskPlacement(state: FakeState, desk: FakeDesk): DeskPlacement {
   const floor = requireById(
     state.locations.flatMap(({ floors }) => floors),
     desk.floorId,
   );
   const location = requireById(state.locations, floor.locationId);
-  const sequenceNumber = state.bookings.length + 1;
-  const booking: Booking = {
-    id: `booking-${sequenceNumber}`,
-    groupId: `group-${sequenceNumber}`,
-    status: 'booked',
+  return {
     deskLabel: desk.label,
     deskX: desk.x,
     deskY: desk.y,
@@ -43,6 +59,18 @@ export function insertBooking(state: FakeState, fields: BookingFields): Booking 
     locationId: location.id,
     locationName: location.name,
     city: location.city,
+  };
+}
+
+/** Adds a booking to `state` without checking any rule. */
+export function insertBooking(state: FakeState, fields: BookingFields): Booking {
+  const desk = requireById(state.desks, fields.deskId);
+  const sequenceNumber = state.bookings.length + 1;
+  const booking: Booking = {
+    id: `booking-${sequenceNumber}`,
+    groupId: `group-${sequenceNumber}`,
+    status: 'booked',
+    ...getDeskPlacement(state, desk),
     createdAt: new Date().toISOString(),
     checkedInAt: null,
     releasedAt: null,

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { SettingsContext, settingsQuery } from '../hooks/useSettings';
 import { StartupScreen } from '../screens/startup/StartupScreen';
+import { ReminderHandler } from './ReminderHandler';
 import { StackContainer } from './StackContainer';
 import { signedInStack } from './signed-in-stack';
 
@@ -17,6 +18,7 @@ export function SignedInNavigator(): ReactElement {
     <SettingsContext value={settings.data}>
       <StackContainer>
         <SignedInStack />
+        <ReminderHandler />
       </StackContainer>
     </SettingsContext>
   );

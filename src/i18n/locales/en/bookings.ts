@@ -1,5 +1,95 @@
 import type { ErrorTranslations } from '../../error-translations';
 
-export const bookings = {} as const;
+export const bookings = {
+  segments: { upcoming: 'Upcoming', past: 'Past', cancelled: 'Cancelled' },
+  statuses: {
+    booked: 'Booked',
+    checkedIn: 'Checked in',
+    completed: 'Completed',
+    noShow: 'No-show',
+    cancelled: 'Cancelled',
+  },
+  thisWeek: 'This week',
+  nextWeek: 'Next week',
+  rowLabel: 'Desk {{label}}, {{floor}}, {{date}}, {{timeRange}}, {{status}}',
+  empty: {
+    upcoming: {
+      title: 'No bookings yet — book a desk',
+      description: 'Pick a day, then tap a green desk.',
+    },
+    past: { title: 'No past bookings', description: 'Bookings move here once they’ve ended.' },
+    cancelled: {
+      title: 'No cancelled bookings',
+      description: 'If plans change, you’ll find them here.',
+    },
+  },
+  bookDesk: 'Book a desk',
+  loadOlder: 'Load older bookings',
+  olderOffline: 'Older bookings need a connection.',
+  phases: {
+    notYetOpen: 'Check in between {{opening}} and {{deadline}}',
+    open: 'Check in by {{deadline}}',
+    missed: 'Check-in closed at {{deadline}}',
+    checkedIn: 'Yours until {{end}}',
+    inactive: 'Ended at {{end}}',
+  },
+  detail: {
+    title: 'Booking',
+    today: 'Today, {{date}}',
+    notYetOpen: 'Check in between {{opening}} and {{deadline}} to keep this desk.',
+    open: 'Check in by {{deadline}} or this desk is released.',
+    missed: 'Check-in closed at {{deadline}}, so this desk was released.',
+    checkedIn: 'You’re checked in. This desk is yours until {{end}}.',
+    checkedInAt: 'Checked in at {{time}}',
+    releasedAt: 'Released at {{time}}',
+  },
+  cancellationReasons: {
+    userRequest: 'You cancelled this booking.',
+    adminRequest: 'An administrator cancelled this booking.',
+    deskDisabled: 'Cancelled because the desk is out of use.',
+    locationClosed: 'Cancelled because the office is closed.',
+    userDisabled: 'Cancelled when your account was disabled.',
+    userDeleted: 'Cancelled when the account was deleted.',
+  },
+  cancel: {
+    action: 'Cancel',
+    title: 'Cancel this booking?',
+    description: 'Desk {{label}} on {{date}} will be free for others to book.',
+    confirm: 'Cancel booking',
+    dismiss: 'Keep booking',
+    success: 'Booking cancelled',
+  },
+  release: {
+    action: 'Release desk',
+    title: 'Done with this desk?',
+    description: 'Your booking ends now, and desk {{label}} will be free for others.',
+    confirm: 'Release now',
+    dismiss: 'Keep desk',
+    success: 'Desk released',
+  },
+  reschedule: {
+    action: 'Change time',
+    success: 'Booking changed to {{timeRange}}',
+  },
+  transfer: {
+    action: 'Hand over',
+    prompt: 'Who should have desk {{label}} on {{date}}?',
+    search: 'Search colleagues',
+    emptyTitle: 'No colleagues found',
+    emptyDescription: 'You can hand a desk to anyone who has chosen to be visible to colleagues.',
+    confirmTitle: 'Hand over to {{name}}?',
+    confirmDescription: 'Desk {{label}} on {{date}} becomes their booking. We’ll email them.',
+    confirm: 'Hand over desk',
+    success: 'Handed over to {{name}}',
+  },
+} as const;
 
-export const bookingsErrors = {} as const satisfies ErrorTranslations;
+export const bookingsErrors = {
+  alreadyCheckedIn: 'You’ve checked in, so only the end time can change.',
+  bookingNotCancellable: 'This booking can no longer be cancelled.',
+  bookingNotChangeable: 'This booking can no longer be changed.',
+  colleagueAlreadyBooked: 'They already have a desk at that time.',
+  colleagueNotFound: 'This colleague is no longer available.',
+  endInPast: 'Choose an end time that’s later than now.',
+  notCheckedIn: 'You haven’t checked in to this desk.',
+} as const satisfies ErrorTranslations;

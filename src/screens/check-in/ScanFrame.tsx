@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { radius, spacing } from '../../themes/dimensions';
+import { createThemedStyles, useColors } from '../../themes/theme';
+
+const SIZE_TO_WINDOW_HEIGHT_RATIO = 0.33;
+
+interface ScanFrameProps {
+  isPending: boolean;
+  isRefused: boolean;
+}
+
+export function ScanFrame({ isPending, isRefused }: ScanFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const size = useWindowDimensions().height * SIZE_TO_WINDOW_HEIGHT_RATIO;
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        { width: size, height: size },
+        isPending && styles.pending,
+        isRefused && styles.refused,
+      ]}
+    >
+      {isPending && (
+        <View style={styles.spinner}>
+          <ActivityIndicator
+            aria-label={t('checkIn.scanner.pending')}
+            size="large"
+            color={colors.primary}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 4,
+    borderColor: colors.text,
+    borderRadius: 2 * radius.card,
+  },
+  pending: { borderColor: colors.primary },
+  refused: { borderColor: colors.danger },
+  spinner: { padding: spacing.lg, borderRadius: radius.pill, backgroundColor: colors.surface },
+}));
