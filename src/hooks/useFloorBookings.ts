@@ -1,0 +1,33 @@
+import {
+  cancelAsAdmin,
+  checkInAsAdmin,
+  fetchFloorBookings,
+  type FloorBookingQuery,
+} from '../services/admin/floor-bookings-api';
+import type { Schema } from '../types/api';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { BOOKINGS_KEY, useInvalidateBookings } from './useInvalidateBookings';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export function useFloorBookings(
+  floorId: string,
+  query: FloorBookingQuery,
+): PagedQuery<Schema<'FloorBookingPage'>> {
+  return usePagedQuery([BOOKINGS_KEY, 'floorBookings', floorId, query], cursor =>
+    fetchFloorBookings(floorId, { ...query, cursor }),
+  );
+}
+
+export function useCancelAsAdmin(
+  bookingId: string,
+): ApiMutation<Schema<'Booking'>, Schema<'AdminCancellationRequest'>> {
+  const onSettled = useInvalidateBookings();
+
+  return useApiMutation({ mutationFn: body => cancelAsAdmin(bookingId, body), onSettled });
+}
+
+export function useCheckInAsAdmin(bookingId: string): ApiMutation<Schema<'Booking'>> {
+  const onSettled = useInvalidateBookings();
+
+  return useApiMutation({ mutationFn: () => checkInAsAdmin(bookingId), onSettled });
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { NumberSettingRow } from './NumberSettingRow';
+import { SettingsSection } from './SettingsSection';
+import { formatMinutes } from './setting-steps';
+import type { SettingsControl } from './useSettingsForm';
+
+export function CheckInSection({ control }: { control: SettingsControl }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <SettingsSection
+      title={t('adminOffice.settings.checkIn.title')}
+      hint={t('adminOffice.settings.checkIn.hint')}
+    >
+      <ListGroup>
+        <NumberSettingRow
+          control={control}
+          name="checkInBeforeMin"
+          title={t('adminOffice.settings.checkIn.before')}
+          formatValue={formatMinutes}
+        />
+        <NumberSettingRow
+          control={control}
+          name="checkInAfterMin"
+          title={t('adminOffice.settings.checkIn.after')}
+          formatValue={formatMinutes}
+        />
+      </ListGroup>
+    </SettingsSection>
+  );
+}

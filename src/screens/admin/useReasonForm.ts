@@ -1,0 +1,29 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { TextFieldProps } from '../../components/inputs/TextField';
+import { t } from '../../i18n/i18n';
+
+const MAX_REASON_LENGTH = 200;
+
+/** The reason that an administrator gives for a closure or a cancellation. */
+export const REASON_INPUT: TextFieldProps = {
+  label: t('adminOffice.reason.label'),
+  icon: MessageSquareText,
+  maxLength: MAX_REASON_LENGTH,
+  returnKeyType: 'done',
+};
+
+// Pasted text may hold tabs or line breaks, which the server refuses.
+const reasonSchema = Joi.string()
+  .trim()
+  .replace(/\s+/g, ' ')
+  .messages({ 'string.empty': t('adminOffice.reason.required') });
+
+export function useReasonForm(): UseFormReturn<{ reason: string }> {
+  return useForm<{ reason: string }>({
+    defaultValues: { reason: '' },
+    resolver: joiResolver(Joi.object({ reason: reasonSchema })),
+  });
+}

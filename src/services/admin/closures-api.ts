@@ -1,0 +1,34 @@
+import type { Schema } from '../../types/api';
+import { sendRequest } from '../http/send-request';
+
+export type ClosurePeriod = Omit<Schema<'ClosureRequest'>, 'reason'>;
+
+export function fetchClosureImpact(
+  locationId: string,
+  period: ClosurePeriod,
+): Promise<Schema<'ClosureImpact'>> {
+  return sendRequest('get', '/admin/locations/{location_id}/closures/impact', {
+    path: { location_id: locationId },
+    query: period,
+  });
+}
+
+export function createClosure(
+  locationId: string,
+  closure: Schema<'ClosureRequest'>,
+): Promise<Schema<'ClosureImpact'>> {
+  return sendRequest('post', '/admin/locations/{location_id}/closures', {
+    path: { location_id: locationId },
+    body: closure,
+  });
+}
+
+export function deleteClosure(
+  locationId: string,
+  { startDate, endDate }: ClosurePeriod,
+): Promise<void> {
+  return sendRequest('delete', '/admin/locations/{location_id}/closures', {
+    path: { location_id: locationId },
+    query: { startDate, endDate },
+  });
+}
