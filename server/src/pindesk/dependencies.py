@@ -1,4 +1,8 @@
-"""Dependencies shared by all routers. Each is `async` because FastAPI runs others in a thread."""
+"""Dependencies shared by all routers.
+
+Each is `async`, because FastAPI runs a plain function in a thread, and has no sub-dependency,
+because FastAPI walks those again at every use.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -18,12 +22,14 @@ async def get_context(request: Request) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_current_time(context: Context) -> datetime:
+async def get_current_time(request: Request) -> datetime:
+    context = await get_context(request)
     return context.clock.now()
 
 
-async def open_database_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Commit when the route returns and roll back when it raises."""
+    context = await get_context(request)
     async with context.session_factory() as session:
         yield session
         await session.commit()

@@ -6,8 +6,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings import errors
 from pindesk.bookings.creation import book_slot
+from pindesk.bookings.desk_codes import get_desk_by_qr_token
 from pindesk.bookings.emails import BookingEmail, queue_booking_emails
 from pindesk.bookings.locks import lock_users
 from pindesk.bookings.offer_schemas import DeskOffer, ScanBookingRequest, ScanOffer
@@ -18,7 +18,6 @@ from pindesk.errors import ConflictError, ValidationFailedError
 from pindesk.models import (
     Booking,
     BookingStatus,
-    Desk,
     EmailType,
     Floor,
     Location,
@@ -29,13 +28,6 @@ from pindesk.models import (
 from pindesk.organization.local_time import to_local_date
 
 SCAN_BOOKING_EMAIL = BookingEmail(EmailType.BOOKED, "scan_booked", calendar_method="PUBLISH")
-
-
-async def get_desk_by_qr_token(session: AsyncSession, *, qr_token: str) -> Desk:
-    desk = await session.scalar(select(Desk).filter_by(qr_token=qr_token, archived_at=None))
-    if desk is None:
-        raise errors.DeskNotFoundError("qr_token matches no desk")
-    return desk
 
 
 async def get_scan_offer(

@@ -54,7 +54,14 @@ _is_user_active = exists().where(User.id == USER_ID, User.status == UserStatus.A
 _is_location_closed = exists().where(
     LocationClosure.location_id == Location.id, LocationClosure.date == DATE
 )
-_has_desk_overlap = exists().where(Booking.id == any_(DeskDayLock.booking_ids), _is_overlapping)
+_has_desk_overlap = exists().where(
+    Booking.id == any_(DeskDayLock.booking_ids),
+    _is_overlapping,
+    # Implied by the ids. Without their index, PostgreSQL plans the statement anew on every call.
+    Booking.desk_id == DESK_ID,
+    Booking.date == DATE,
+    IS_ACTIVE,
+)
 _has_user_overlap = exists().where(
     Booking.user_id == USER_ID,
     Booking.date == DATE,
