@@ -13,7 +13,7 @@ from dev.app import create_development_app
 from dev.config import create_local_config
 from dev.databases import create_database_if_missing, get_database_url
 from dev.ports import LOOPBACK_HOST
-from dev.seed.database import seed_database_if_empty
+from dev.seed.database import prepare_sample_data
 from dev.seed.users import load_accounts
 from dev.smtp_sink import SmtpSink
 from pindesk.config import Config
@@ -39,7 +39,7 @@ def prepare_database(config: Config) -> None:
             "Start PostgreSQL, or set DATABASE_URL to its address."
         )
     migrate_database(config)
-    asyncio.run(seed_database_if_empty(config))
+    asyncio.run(prepare_sample_data(config))
 
 
 def print_addresses(public_url: str) -> None:

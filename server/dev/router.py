@@ -9,8 +9,10 @@ from pydantic import AwareDatetime
 
 from dev.clock import SettableClock
 from dev.inbox import Message, collect_messages, render_inbox
+from dev.sample_check_ins import check_in_sample_colleagues, run_sample_check_ins
 from dev.sms_sender import RecordingSmsSender
 from dev.smtp_sink import SmtpSink
+from pindesk.dependencies import DatabaseSession
 from pindesk.errors import ForbiddenError
 from pindesk.schemas import Schema
 
@@ -39,7 +41,10 @@ async def get_stand_ins(request: Request) -> StandIns:
 CurrentStandIns = Annotated[StandIns, Depends(get_stand_ins)]
 
 router = APIRouter(
-    prefix="/dev", include_in_schema=False, dependencies=[Depends(require_loopback_client)]
+    prefix="/dev",
+    include_in_schema=False,
+    dependencies=[Depends(require_loopback_client)],
+    lifespan=run_sample_check_ins,
 )
 
 
@@ -55,11 +60,16 @@ async def list_messages(stand_ins: CurrentStandIns) -> list[Message]:
 
 
 @router.put("/clock")
-async def set_clock(body: ClockSetting, stand_ins: CurrentStandIns) -> ClockSetting:
+async def set_clock(
+    body: ClockSetting, stand_ins: CurrentStandIns, session: DatabaseSession
+) -> ClockSetting:
     if body.now is None:
         stand_ins.clock.unfreeze()
-    else:
-        stand_ins.clock.freeze(body.now)
+        return body
+    # Before the clock moves, or the no-show job could run first.
+    await check_in_sample_colleagues(session, now=body.now)
+    await session.commit()
+    stand_ins.clock.freeze(body.now)
     return body
 
 

@@ -6,6 +6,7 @@ from random import Random
 from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.sample_check_ins import check_in_sample_colleagues
 from dev.seed.attendance import DeskAssignment, assign_colleague, generate_attendance
 from dev.seed.bookings import TIMEZONE, seed_bookings
 from dev.seed.locations import seed_locations
@@ -59,9 +60,12 @@ async def seed_database(session: AsyncSession, *, now: datetime) -> None:
     await session.execute(text("ANALYZE"))
 
 
-async def seed_database_if_empty(config: DatabaseConfig) -> None:
+async def prepare_sample_data(config: DatabaseConfig) -> None:
+    """Seed the database if it has no users, and catch up on the check-ins since the last run."""
+    now = datetime.now(UTC)
     engine = create_engine(config)
     async with create_session_factory(engine).begin() as session:
         if await session.scalar(select(User.id).limit(1)) is None:
-            await seed_database(session, now=datetime.now(UTC))
+            await seed_database(session, now=now)
+        await check_in_sample_colleagues(session, now=now)
     await engine.dispose()

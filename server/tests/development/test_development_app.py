@@ -3,6 +3,7 @@ from fastapi.testclient import TestClient
 
 from dev.app import create_development_app
 from pindesk.app import create_api
+from pindesk.models import Booking
 from tests.bookings.api import post_booking
 from tests.defaults import TOMORROW
 
@@ -33,6 +34,20 @@ def test_jobs_route_delivers_email_to_the_message_list(loopback_client, employee
 
     [message] = loopback_client.get("/dev/messages").json()
     assert (message["channel"], message["to"]) == ("email", "erin@example.com")
+
+
+def test_only_sample_colleagues_are_checked_in_when_the_clock_moves(
+    loopback_client, employee, create_user, create_desk, create_booking, database
+):
+    bookings = [
+        create_booking(desk=create_desk(), user=user)
+        for user in (create_user(password_hash=None), employee)
+    ]
+
+    loopback_client.put("/dev/clock", json={"now": "2027-03-01T10:00:00+01:00"})
+    loopback_client.post("/dev/jobs")
+
+    assert [database.get(Booking, item.id).status for item in bookings] == ["checkedIn", "noShow"]
 
 
 def test_other_clients_are_forbidden(app):

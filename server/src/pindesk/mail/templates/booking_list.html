@@ -7,7 +7,7 @@
     </td>
     <td align="right" style="padding: 12px 0; border-bottom: 1px solid #E0E0E0;">
       <strong>Desk {{ booking.desk_label }}</strong><br>
-      <span style="color: #5C635C; font-size: 14px;">{{ booking.floor_name }} · {{ booking.location_name }}, {{ booking.city }}</span>
+      <span style="color: #5C635C; font-size: 14px;">{{ booking.floor_name }} · {{ booking.location_name }}</span>
     </td>
   </tr>
   {% endfor %}
