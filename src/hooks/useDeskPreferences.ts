@@ -5,9 +5,13 @@ import type { Schema } from '../types/api';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { BOOKINGS_KEY } from './useInvalidateBookings';
 
+const STALE_TIME_MS = 60_000;
+
 const deskPreferencesQuery = queryOptions({
   queryKey: [BOOKINGS_KEY, 'deskPreferences'],
   queryFn: fetchDeskPreferences,
+  // Every row of the desk list reads this query.
+  staleTime: STALE_TIME_MS,
   ...saveForOffline('deskPreferences'),
 });
 

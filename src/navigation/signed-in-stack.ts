@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ColleaguesScreen } from '../screens/colleagues/ColleaguesScreen';
 import { mainTabs } from './main-tabs';
 import { accountScreens } from './screen-groups/account-screens';
 import { adminLocationScreens } from './screen-groups/admin-location-screens';
@@ -11,6 +12,7 @@ export const signedInStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: mainTabs,
+    Colleagues: ColleaguesScreen,
     ...accountScreens,
     ...bookingScreens,
     ...adminLocationScreens,

@@ -29,13 +29,17 @@ export function listBookingDays(
   });
 }
 
-/** Restricts today once the shortest booking no longer fits before closing time. */
+/** Whether the shortest booking no longer fits between `currentTime` and closing time. */
+export function isTooLateToBook(hours: BookingHours, currentTime: string): boolean {
+  return getEarliestStartToday(hours, currentTime) > getLatestStart(hours);
+}
+
 export function restrictLateToday(
   days: BookingDay[],
   hours: BookingHours,
   now: WallClock,
 ): BookingDay[] {
-  const isTooLate = getEarliestStartToday(hours, now.time) > getLatestStart(hours);
+  const isTooLate = isTooLateToBook(hours, now.time);
   return days.map(day => (day.isToday && isTooLate ? { restriction: 'tooLate', ...day } : day));
 }
 

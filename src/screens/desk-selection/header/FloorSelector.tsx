@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Chip } from '../../../components/buttons/Chip';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { floorSelected } from '../../../redux/booking-defaults-slice';
+import type { BookingCriteria } from '../useBookingSchedule';
+
+// A long name must leave the time window in view.
+const MAX_WIDTH_FRACTION = 0.31;
+
+interface FloorSelectorProps {
+  criteria: BookingCriteria;
+  trailingIcon?: LucideIcon;
+}
+
+export function FloorSelector({
+  criteria: { location, floor },
+  trailingIcon,
+}: FloorSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectFloor(floorId: string): void {
+    if (floorId !== floor.id) {
+      dispatch(floorSelected({ locationId: location.id, floorId }));
+    }
+  }
+
+  return (
+    <View style={{ maxWidth }}>
+      <Chip
+        label={floor.name}
+        accessibilityLabel={t('deskSelection.floor.button', { name: floor.name })}
+        trailingIcon={trailingIcon}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={t('deskSelection.floor.title')}
+        options={location.floors.map(({ id, name }) => ({ value: id, label: name, icon: Layers }))}
+        value={floor.id}
+        onChange={selectFloor}
+        onClose={() => setIsOpen(false)}
+      />
+    </View>
+  );
+}
