@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { colleague, employee } from './support/accounts';
-import { bookDeskByApi, getDeskPosition, getPinColor, selectDays, selectHours, tapButton, tapDesk } from './support/book-screen';
+import {
+  bookDeskByApi,
+  getDeskPosition,
+  getPinColor,
+  selectDays,
+  selectHours,
+  tapButton,
+  tapDesk,
+} from './support/book-screen';
 import { expect, test } from './support/fixtures';
 import { submitSignInForm } from './support/sign-in-form';
 
@@ -21,17 +29,27 @@ async function getPlanWidth(page: Page) {
   return (await page.getByTestId('plan-background').boundingBox())!.width;
 }
 
-test('acceptance check 4: the picker blocks a start before opening time', async ({ page, openApp }) => {
+test('acceptance check 4: the picker blocks a start before opening time', async ({
+  page,
+  openApp,
+}) => {
   await openApp(employee);
   await selectDays(page, ['Tuesday 12 January']);
 
   await tapButton(page, 'Time: 08:00–18:00');
 
-  await expect(page.getByRole('radio', { name: /^From/, disabled: false }).first()).toHaveText('08:00');
+  await expect(page.getByRole('radio', { name: /^From/, disabled: false }).first()).toHaveText(
+    '08:00',
+  );
   await expect(page.getByRole('radio', { name: 'From 07:45' })).toBeDisabled();
 });
 
-test('acceptance check 5: two desks for three days give one group, one email and blue pins', async ({ page, openApp, employeeApi, server }) => {
+test('acceptance check 5: two desks for three days give one group, one email and blue pins', async ({
+  page,
+  openApp,
+  employeeApi,
+  server,
+}) => {
   await openApp(employee);
   await selectDays(page, ['Tuesday 12 January', 'Wednesday 13 January', 'Thursday 14 January']);
   await openConfirmation(page, ['A-01', 'A-02']);
@@ -48,7 +66,11 @@ test('acceptance check 5: two desks for three days give one group, one email and
   await expect.poll(() => getPinColor(page, 'A-02')).toBe(BLUE);
 });
 
-test('acceptance check 6: an overlapping booking fails and its desk turns grey', async ({ page, openApp, createApi }) => {
+test('acceptance check 6: an overlapping booking fails and its desk turns grey', async ({
+  page,
+  openApp,
+  createApi,
+}) => {
   await openApp(employee);
   await selectDays(page, ['Tuesday 12 January']);
   await selectHours(page, '11:00', '13:00');
@@ -62,7 +84,11 @@ test('acceptance check 6: an overlapping booking fails and its desk turns grey',
   await expect.poll(() => getPinColor(page, 'A-01')).toBe(GREY);
 });
 
-test('acceptance check 7: of two devices confirming the same desk at once, one succeeds', async ({ page, browser, openApp }) => {
+test('acceptance check 7: of two devices confirming the same desk at once, one succeeds', async ({
+  page,
+  browser,
+  openApp,
+}) => {
   await openApp(employee);
   const otherPage = await browser.newPage();
   await otherPage.goto(page.url());
@@ -83,7 +109,12 @@ test('acceptance check 7: of two devices confirming the same desk at once, one s
   await otherPage.close();
 });
 
-test('acceptance check 11: a pinch zooms up to 5× and pins stay on their desks', async ({ page, openApp, employeeApi, phone }) => {
+test('acceptance check 11: a pinch zooms up to 5× and pins stay on their desks', async ({
+  page,
+  openApp,
+  employeeApi,
+  phone,
+}) => {
   await bookDeskByApi(employeeApi, 'A-02');
   await openApp(employee);
   await selectDays(page, ['Tuesday 12 January']);
@@ -99,7 +130,12 @@ test('acceptance check 11: a pinch zooms up to 5× and pins stay on their desks'
   await expect.poll(() => getPinColor(page, 'A-02')).toBe(BLUE);
 });
 
-test('Retry after a reply lost past the commit gives one booking and one email', async ({ page, openApp, employeeApi, server }) => {
+test('Retry after a reply lost past the commit gives one booking and one email', async ({
+  page,
+  openApp,
+  employeeApi,
+  server,
+}) => {
   await openApp(employee);
   await openConfirmation(page, ['A-01']);
   await page.route(

@@ -1,5 +1,11 @@
 import { colleague, employee } from '../support/accounts';
-import { bookDeskByApi, getDeskPosition, selectDays, tapButton, tapDesk } from '../support/book-screen';
+import {
+  bookDeskByApi,
+  getDeskPosition,
+  selectDays,
+  tapButton,
+  tapDesk,
+} from '../support/book-screen';
 import { test } from '../support/screenshot-fixtures';
 
 const THREE_DAYS = ['Tuesday 12 January', 'Wednesday 13 January', 'Thursday 14 January'];
@@ -55,7 +61,13 @@ test('book pickers', async ({ page, openApp, phone, captureScreenshot }) => {
   await captureScreenshot('book-large-floor-zoomed');
 });
 
-test('book with long names, a closure and no network', async ({ page, context, openApp, adminApi, captureScreenshot }) => {
+test('book with long names, a closure and no network', async ({
+  page,
+  context,
+  openApp,
+  adminApi,
+  captureScreenshot,
+}) => {
   const [{ id, floors }] = await adminApi('get', '/locations');
   await adminApi('patch', '/admin/locations/{location_id}', {
     path: { location_id: id },
@@ -64,6 +76,10 @@ test('book with long names, a closure and no network', async ({ page, context, o
   await adminApi('patch', '/admin/floors/{floor_id}', {
     path: { floor_id: floors[0].id },
     body: { name: 'Second floor, east wing' },
+  });
+  await adminApi('post', '/admin/locations/{location_id}/closures', {
+    path: { location_id: id },
+    body: { startDate: '2027-01-14', endDate: '2027-01-14', reason: 'Fire drill' },
   });
   await openApp(employee);
   await tapButton(page, /^Floor:/);
@@ -82,7 +98,10 @@ test('who is in', async ({ page, openApp, captureScreenshot }) => {
   await tapButton(page, /^Who’s in: /);
   await captureScreenshot('colleagues-opt-in');
   await tapButton(page, 'Show me to colleagues');
-  await page.getByRole('button', { name: /to favourites$/ }).nth(2).tap();
+  await page
+    .getByRole('button', { name: /to favourites$/ })
+    .nth(2)
+    .tap();
   await page.getByRole('heading', { name: 'Favourites' }).waitFor();
   await captureScreenshot('colleagues');
 
@@ -90,6 +109,9 @@ test('who is in', async ({ page, openApp, captureScreenshot }) => {
   await page.getByText('No one by that name').waitFor();
   await captureScreenshot('colleagues-no-match');
   await tapButton(page, 'Clear search');
-  await page.getByRole('button', { name: /^Sit near/ }).first().tap();
+  await page
+    .getByRole('button', { name: /^Sit near/ })
+    .first()
+    .tap();
   await captureScreenshot('book-nearby');
 });

@@ -49,7 +49,11 @@ export async function selectHours(page: Page, start: string, end: string): Promi
 }
 
 /** Books a desk of the first floor for Tuesday, without the app. */
-export async function bookDeskByApi(api: ApiClient, label: string, hours = { start: '09:00', end: '12:00' }): Promise<void> {
+export async function bookDeskByApi(
+  api: ApiClient,
+  label: string,
+  hours = { start: '09:00', end: '12:00' },
+): Promise<void> {
   const [location] = await api('get', '/locations');
   const { desks } = await api('get', '/floors/{floor_id}/desks', {
     path: { floor_id: location.floors[0].id },

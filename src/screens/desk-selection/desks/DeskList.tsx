@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { t } from '../../../i18n/i18n';
 import { useClientState } from '../../../redux/store';
 import { spacing } from '../../../themes/dimensions';
 import type { FloorDesk } from '../../../types/floor-desk';
@@ -22,7 +22,6 @@ export function DeskList({
   banner,
   onPressDesk,
 }: DeskViewProps): ReactElement {
-  const { t } = useTranslation();
   const paddingBottom = Math.max(useBottomInset(), trayHeight);
   const amenities = useClientState(state => state.bookingDraft.amenities);
   const [search, setSearch] = useState('');
@@ -75,7 +74,11 @@ export function DeskList({
 }
 
 function listSearchTexts(desk: FloorDesk): string[] {
-  return [desk.label, ...desk.colleagueNames, ...listAmenityLabels(desk.amenities)];
+  return [
+    t('common.deskName', { label: desk.label }),
+    ...desk.colleagueNames,
+    ...listAmenityLabels(desk.amenities),
+  ];
 }
 
 const styles = StyleSheet.create({

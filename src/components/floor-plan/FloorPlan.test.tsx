@@ -1,0 +1,158 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { advanceTime, pressButton } from '../../../test/interactions';
+import {
+  dragOnPlan,
+  firePlanGesture,
+  getPlanGeometry,
+  layOutPlan,
+  tapPlan,
+} from '../../../test/plan-interactions';
+import { FloorPlan } from './FloorPlan';
+import { PlanImage } from './PlanImage';
+
+const FLOOR = { id: 'floor', planImageUrl: '/plans/1', planWidth: 1000, planHeight: 1000 };
+
+function buildPins(gap: number) {
+  return ['A-01', 'A-02'].map((id, index) => ({
+    id,
+    label: id,
+    x: 0.5 + index * gap,
+    y: 0.5,
+    variant: 'free',
+  }));
+}
+
+async function renderPlan(props = {}) {
+  jest.useFakeTimers();
+  const onRender = jest.fn();
+  render(
+    <GestureHandlerRootView>
+      <Profiler id="plan" onRender={onRender}>
+        <FloorPlan floor={FLOOR} pins={buildPins(0.06)} {...props} />
+      </Profiler>
+    </GestureHandlerRootView>,
+  );
+  await layOutPlan();
+  onRender.mockClear();
+  return { onRender };
+}
+
+function pinchPlan(scale: number) {
+  const focalPoint = { focalX: 200, focalY: 272 };
+  return firePlanGesture(
+    'plan-pinch',
+    [1, 1, scale].map(value => ({ ...focalPoint, scale: value })),
+  );
+}
+
+it('acceptance check 11: a pinch zooms no further than 5×', async () => {
+  await renderPlan();
+
+  await pinchPlan(8);
+
+  expect(getPlanGeometry().transform.scale).toBe(5);
+});
+
+it('does not render in React while a pinch moves the plan', async () => {
+  const { onRender } = await renderPlan();
+  const { onStart, onChange } = getByGestureTestId('plan-pinch').handlers;
+
+  onStart();
+  for (const scaleChange of [1.5, 2, 1.5]) {
+    onChange({ focalX: 200, focalY: 272, scaleChange });
+    await advanceTime(200);
+  }
+
+  expect(getPlanGeometry().transform.scale).toBe(4.5);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+it('shows labels only once they fit', async () => {
+  await renderPlan();
+  expect(screen.queryByText('A-01')).toBeNull();
+
+  await pinchPlan(3);
+
+  expect(screen.getByText('A-01')).toBeOnTheScreen();
+});
+
+it('zooms in on a double tap', async () => {
+  await renderPlan();
+
+  await firePlanGesture('plan-double-tap', [{ x: 20, y: 100 }]);
+
+  expect(getPlanGeometry().transform.scale).toBe(2.5);
+});
+
+it('returns to 1× with the zoom buttons', async () => {
+  await renderPlan();
+  await pinchPlan(4);
+
+  await pressButton('Show the whole floor');
+  await advanceTime(400);
+
+  expect(getPlanGeometry().transform.scale).toBe(1);
+});
+
+it('presses the pin nearest to a tap', async () => {
+  const onPressPin = jest.fn();
+  await renderPlan({ onPressPin });
+
+  await tapPlan({ x: 0.54, y: 0.52 });
+
+  expect(onPressPin.mock.calls).toEqual([['A-02']]);
+});
+
+it('zooms in instead of guessing where pins are dense', async () => {
+  const onPressPin = jest.fn();
+  await renderPlan({ pins: buildPins(0.02), onPressPin });
+
+  await tapPlan({ x: 0.5, y: 0.5 });
+
+  expect(getPlanGeometry().transform.scale).toBe(5);
+  expect(onPressPin).not.toHaveBeenCalled();
+});
+
+it('reports the plan point of a tap after a zoom to 5× and a pan', async () => {
+  const onPressPlan = jest.fn();
+  await renderPlan({ onPressPlan });
+  await pinchPlan(5);
+  await dragOnPlan({ x: 0.25, y: 0.75 }, { x: 0.5, y: 0.5 });
+
+  await tapPlan({ x: 0.25, y: 0.75 });
+
+  expect(onPressPlan).toHaveBeenCalledWith({
+    x: expect.closeTo(0.25, 3),
+    y: expect.closeTo(0.75, 3),
+  });
+});
+
+it('reports where a dragged pin is dropped', async () => {
+  const onMovePin = jest.fn();
+  await renderPlan({ onMovePin });
+  await pinchPlan(2);
+
+  await dragOnPlan({ x: 0.5, y: 0.5 }, { x: 0.4, y: 0.6 });
+
+  expect(onMovePin).toHaveBeenCalledWith('A-01', {
+    x: expect.closeTo(0.4, 3),
+    y: expect.closeTo(0.6, 3),
+  });
+});
+
+it('says so when the floor has no plan', async () => {
+  await renderPlan({ floor: { ...FLOOR, planImageUrl: null, planWidth: null, planHeight: null } });
+
+  expect(screen.getByText('This floor has no plan yet')).toBeOnTheScreen();
+});
+
+it('offers to reload a plan that failed to load', async () => {
+  await renderPlan();
+
+  fireEvent(screen.UNSAFE_getByType(PlanImage), 'error');
+
+  expect(screen.getByRole('button', { name: 'Load the plan again' })).toBeOnTheScreen();
+});
