@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, select, true, tuple_
+from sqlalchemy import ColumnElement, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings.visibility import is_visible_colleague_of
@@ -10,6 +10,7 @@ from pindesk.colleagues.schemas import Colleague, ColleaguePage
 from pindesk.models import FavoriteColleague, User
 from pindesk.pagination import PAGE_SIZE, decode_cursor, split_page
 from pindesk.schemas import Name, Schema
+from pindesk.text_search import contains_words, fold_text
 
 
 class ColleagueSortKey(Schema):
@@ -18,16 +19,8 @@ class ColleagueSortKey(Schema):
     id: UUID
 
 
-def fold_text(value: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    """Remove differences of case and accents."""
-    return func.lower(func.unaccent(value))
-
-
 def matches_search(search: str) -> ColumnElement[bool]:
-    word_matches = (
-        func.strpos(fold_text(User.name), fold_text(word)) > 0 for word in search.split()
-    )
-    return and_(true(), *word_matches)
+    return contains_words(User.name, search=search)
 
 
 async def get_colleague_page(
