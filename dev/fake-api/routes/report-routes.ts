@@ -1,5 +1,14 @@
-import type { FakeRoute } from '../fake-route';
+import { buildFakeReport } from '../fake-report';
+import { defineRoute, type FakeRoute } from '../fake-route';
+import type { FakeState } from '../fake-state';
 
-export function createReportRoutes(): FakeRoute[] {
-  return [];
+const BOOKINGS_CSV =
+  'Location,Floor,Desk,Date,Start,End,Status\r\n' +
+  'Riverside House,Floor 2,A-01,2027-02-22,09:00,17:00,Completed\r\n';
+
+export function createReportRoutes(state: FakeState): FakeRoute[] {
+  return [
+    defineRoute('get', '/admin/reports/occupancy', ({ query }) => buildFakeReport(state, query)),
+    defineRoute('get', '/admin/reports/bookings', () => new TextEncoder().encode(BOOKINGS_CSV).buffer),
+  ];
 }

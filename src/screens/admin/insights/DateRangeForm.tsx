@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/buttons/Button';
+import { FieldMessage } from '../../../components/inputs/FieldMessage';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { usePlatform } from '../../../platform/platform-context';
+import { formatDate } from '../../../utils/date-formats';
+import { validateDateRange, type DateRange } from './report-periods';
+
+const FIELDS = ['startDate', 'endDate'] as const;
+
+interface DateRangeFormProps {
+  initialRange: DateRange;
+  maximumDate: string;
+  onSubmit(range: DateRange): void;
+}
+
+export function DateRangeForm({ initialRange, maximumDate, onSubmit }: DateRangeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { DateTimePicker } = usePlatform();
+  const [range, setRange] = useState(initialRange);
+  const errorCode = validateDateRange(range);
+
+  return (
+    <>
+      <ListGroup>
+        {FIELDS.map(field => (
+          <ListRow
+            key={field}
+            title={t(`insights.dates.${field}`)}
+            trailing={
+              <DateTimePicker
+                mode="date"
+                value={range[field]}
+                formattedValue={formatDate(range[field], 'dayMonthYear')}
+                accessibilityLabel={t(`insights.dates.${field}`)}
+                maximumDate={maximumDate}
+                onChange={date => setRange({ ...range, [field]: date })}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      <FieldMessage hint={t('insights.dates.hint')} errorMessage={errorCode && t(`errors.${errorCode}`)} />
+      <Button
+        label={t('insights.dates.apply')}
+        isDisabled={errorCode !== undefined}
+        onPress={() => onSubmit(range)}
+      />
+    </>
+  );
+}

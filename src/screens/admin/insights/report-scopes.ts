@@ -1,0 +1,51 @@
+import Building from 'lucide-react-native/icons/building';
+import Globe from 'lucide-react-native/icons/globe';
+import Layers from 'lucide-react-native/icons/layers';
+
+import { t } from '../../../i18n/i18n';
+import type { Schema } from '../../../types/api';
+import type { SelectOption } from '../../../types/select-option';
+
+type AdminLocation = Schema<'AdminLocation'>;
+
+/** The desks that a report covers: all of them, a location's or a floor's. */
+export interface ReportScope extends SelectOption<string> {
+  fullName: string;
+  filter: { locationId?: string; floorId?: string };
+}
+
+export function buildOrganizationScope(): ReportScope {
+  const label = t('insights.scope.all');
+  return { value: 'all', label, fullName: label, icon: Globe, filter: {} };
+}
+
+function buildLocationScope({ id, name, city }: AdminLocation): ReportScope {
+  return {
+    value: id,
+    label: name,
+    description: city,
+    fullName: name,
+    icon: Building,
+    filter: { locationId: id },
+  };
+}
+
+export function listFloorScopes(location: AdminLocation): ReportScope[] {
+  return location.floors.map(({ id, name }) => ({
+    value: id,
+    label: name,
+    description: location.name,
+    fullName: `${location.name}, ${name}`,
+    icon: Layers,
+    filter: { floorId: id },
+  }));
+}
+
+export function listReportScopes(locations: AdminLocation[]): ReportScope[] {
+  const locationScopes = locations.flatMap(location => [
+    buildLocationScope(location),
+    // A location's only floor would repeat its figures.
+    ...(location.floors.length > 1 ? listFloorScopes(location) : []),
+  ]);
+  return [buildOrganizationScope(), ...locationScopes];
+}
