@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-
 import { usePlatform } from '../platform/platform-context';
 import {
   downloadBookingsCsv,

@@ -1,3 +1,4 @@
+import { match } from 'path-to-regexp';
 import { buildFakeReport } from '../fake-report';
 import { defineRoute, type FakeRoute } from '../fake-route';
 import type { FakeState } from '../fake-state';
@@ -9,6 +10,11 @@ const BOOKINGS_CSV =
 export function createReportRoutes(state: FakeState): FakeRoute[] {
   return [
     defineRoute('get', '/admin/reports/occupancy', ({ query }) => buildFakeReport(state, query)),
-    defineRoute('get', '/admin/reports/bookings', () => new TextEncoder().encode(BOOKINGS_CSV).buffer),
+    // `defineRoute` types JSON responses only.
+    {
+      method: 'get',
+      matchUrl: match('/admin/reports/bookings'),
+      handleRequest: () => new TextEncoder().encode(BOOKINGS_CSV).buffer,
+    },
   ];
 }

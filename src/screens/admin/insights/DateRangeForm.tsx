@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../../components/buttons/Button';
 import { FieldMessage } from '../../../components/inputs/FieldMessage';
 import { ListGroup } from '../../../components/lists/ListGroup';
@@ -17,7 +16,11 @@ interface DateRangeFormProps {
   onSubmit(range: DateRange): void;
 }
 
-export function DateRangeForm({ initialRange, maximumDate, onSubmit }: DateRangeFormProps): ReactElement {
+export function DateRangeForm({
+  initialRange,
+  maximumDate,
+  onSubmit,
+}: DateRangeFormProps): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatform();
   const [range, setRange] = useState(initialRange);
@@ -43,7 +46,10 @@ export function DateRangeForm({ initialRange, maximumDate, onSubmit }: DateRange
           />
         ))}
       </ListGroup>
-      <FieldMessage hint={t('insights.dates.hint')} errorMessage={errorCode && t(`errors.${errorCode}`)} />
+      <FieldMessage
+        hint={t('insights.dates.hint')}
+        errorMessage={errorCode && t(`errors.${errorCode}`)}
+      />
       <Button
         label={t('insights.dates.apply')}
         isDisabled={errorCode !== undefined}

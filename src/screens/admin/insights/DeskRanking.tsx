@@ -1,7 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { Divider } from '../../../components/lists/Divider';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -26,7 +25,7 @@ export function DeskRanking({ report, onOpenHeatMap }: DeskRankingProps): ReactE
       <SegmentedControl
         options={RANKINGS.map(value => ({ value, label: t(`insights.ranking.${value}`) }))}
         value={ranking}
-        onChange={setRanking}
+        onChange={value => setRanking(value)}
       />
       {report[ranking].map(desk => (
         <Fragment key={desk.id}>

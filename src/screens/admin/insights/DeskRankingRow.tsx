@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Touchable } from '../../../components/buttons/Touchable';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Typography } from '../../../components/typography/Typography';
@@ -24,7 +23,11 @@ export function DeskRankingRow({ desk, hasFloorName, onPress }: DeskRankingRowPr
   const rate = formatRate(desk.occupiedRate);
 
   return (
-    <Touchable aria-label={`${deskName}, ${floorName}: ${rate}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={`${deskName}, ${floorName}: ${rate}`}
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={hasFloorName ? styles.wideName : styles.name}>
         <Typography variant="bodyStrong" numberOfLines={2}>
           {desk.label}

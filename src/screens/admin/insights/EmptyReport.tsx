@@ -2,7 +2,6 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import type { Schema } from '../../../types/api';
 

@@ -3,7 +3,6 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { ListGroup } from '../../../components/lists/ListGroup';
@@ -46,7 +45,9 @@ export function ExportButton({ scope, range }: ExportButtonProps): ReactElement 
             icon={Share}
             isDisabled={!isOnline}
             isLoading={exportBookings.isPending}
-            onPress={() => exportBookings.mutate({ ...range, ...scope.filter }, { onSuccess: closeSheet })}
+            onPress={() =>
+              exportBookings.mutate({ ...range, ...scope.filter }, { onSuccess: closeSheet })
+            }
           />
         }
       >

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Typography } from '../../../components/typography/Typography';
 import { radius, spacing } from '../../../themes/dimensions';
 import { pinStyles } from '../../../themes/pin-styles';
@@ -26,7 +25,13 @@ export function HeatLegend({ desks }: HeatLegendProps): ReactElement {
         const count = deskVariants.filter(deskVariant => deskVariant === variant).length;
         const deskCount = t('common.deskCount', { count });
         return (
-          <View key={variant} accessible role="img" aria-label={`${range}: ${deskCount}`} style={styles.band}>
+          <View
+            key={variant}
+            accessible
+            role="img"
+            aria-label={`${range}: ${deskCount}`}
+            style={styles.band}
+          >
             <View style={[styles.swatch, { backgroundColor: pinStyles[variant].fill }]} />
             <Typography variant="tab" numberOfLines={1} adjustsFontSizeToFit>
               {range}

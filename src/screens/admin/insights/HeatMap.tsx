@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
 import type { PlanFloor, PlanPin } from '../../../components/floor-plan/floor-plan-types';

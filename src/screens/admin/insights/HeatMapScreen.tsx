@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Screen } from '../../../components/layout/Screen';
@@ -14,7 +13,11 @@ import { ReportFilters } from './ReportFilters';
 import type { ReportPeriod } from './report-periods';
 import { listFloorScopes } from './report-scopes';
 
-type HeatMapScreenProps = StaticScreenProps<{ floorId: string; deskId?: string; period: ReportPeriod }>;
+type HeatMapScreenProps = StaticScreenProps<{
+  floorId: string;
+  deskId?: string;
+  period: ReportPeriod;
+}>;
 
 export function HeatMapScreen({ route: { params } }: HeatMapScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +52,12 @@ export function HeatMapScreen({ route: { params } }: HeatMapScreenProps): ReactE
           onChangeScope={({ value }) => setFloorId(value)}
           onChangePeriod={setPeriod}
         />
-        <HeatMap floor={floor} floorName={scope.fullName} period={period} initialDeskId={params.deskId} />
+        <HeatMap
+          floor={floor}
+          floorName={scope.fullName}
+          period={period}
+          initialDeskId={params.deskId}
+        />
       </>
     );
   }

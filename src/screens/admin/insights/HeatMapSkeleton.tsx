@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { radius, spacing } from '../../../themes/dimensions';
@@ -11,7 +10,12 @@ export function HeatMapSkeleton(): ReactElement {
   const paddingBottom = useBottomInset();
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.heatMap, { paddingBottom }]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.heatMap, { paddingBottom }]}
+    >
       <Skeleton style={styles.plan} />
       <Skeleton style={styles.summary} />
     </View>

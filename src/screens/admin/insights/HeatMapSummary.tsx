@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Card } from '../../../components/lists/Card';
 import { Typography } from '../../../components/typography/Typography';
 import { spacing } from '../../../themes/dimensions';
@@ -20,12 +19,19 @@ interface HeatMapSummaryProps {
 }
 
 /** The occupied rate of the selected desk, or else of the floor, above the legend. */
-export function HeatMapSummary({ report, floorName, selectedDeskId }: HeatMapSummaryProps): ReactElement {
+export function HeatMapSummary({
+  report,
+  floorName,
+  selectedDeskId,
+}: HeatMapSummaryProps): ReactElement {
   const { t } = useTranslation();
   const desk = report.floorDesks.find(({ id }) => id === selectedDeskId);
   const title = desk ? t('common.deskName', { label: desk.label }) : floorName;
   const subtitle = desk
-    ? t('insights.heatMap.deskDays', { count: desk.availableDayCount, occupiedDayCount: desk.occupiedDayCount })
+    ? t('insights.heatMap.deskDays', {
+        count: desk.availableDayCount,
+        occupiedDayCount: desk.occupiedDayCount,
+      })
     : t('insights.heatMap.hint');
 
   return (

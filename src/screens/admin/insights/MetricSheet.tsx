@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../../components/buttons/Button';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Typography } from '../../../components/typography/Typography';

@@ -1,13 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Chip } from '../../../components/buttons/Chip';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useServerClock } from '../../../hooks/useServerClock';
 import { DateRangeForm } from './DateRangeForm';
-import { formatDateRange, getDateRange, isPreset, PRESETS, type ReportPeriod } from './report-periods';
+import {
+  formatDateRange,
+  getDateRange,
+  isPreset,
+  PRESETS,
+  type ReportPeriod,
+} from './report-periods';
 
 interface PeriodChipProps {
   period: ReportPeriod;
@@ -43,7 +48,11 @@ export function PeriodChip({ period, onChange }: PeriodChipProps): ReactElement 
         onChange={value => (value === 'custom' ? setOpenSheet('custom') : onChange(value))}
         onClose={closeSheet}
       />
-      <Sheet isOpen={openSheet === 'custom'} title={t('insights.dates.custom')} onClose={closeSheet}>
+      <Sheet
+        isOpen={openSheet === 'custom'}
+        title={t('insights.dates.custom')}
+        onClose={closeSheet}
+      >
         <DateRangeForm
           initialRange={getDateRange(period, today)}
           maximumDate={today}

@@ -2,7 +2,6 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Card } from '../../../components/lists/Card';
 import { Typography } from '../../../components/typography/Typography';
 import { spacing } from '../../../themes/dimensions';

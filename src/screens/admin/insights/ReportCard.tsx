@@ -2,7 +2,6 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/lists/Card';
 import { Typography } from '../../../components/typography/Typography';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Typography } from '../../../components/typography/Typography';
 import { spacing } from '../../../themes/dimensions';
@@ -30,10 +29,7 @@ export function ReportContent({ report, period, range }: ReportContentProps): Re
     return <EmptyReport report={report} />;
   }
 
-  const coverage = [
-    formatDateRange(range),
-    t('common.deskCount', { count: report.deskCount }),
-  ];
+  const coverage = [formatDateRange(range), t('common.deskCount', { count: report.deskCount })];
 
   return (
     <ScrollContent>
@@ -52,7 +48,11 @@ export function ReportContent({ report, period, range }: ReportContentProps): Re
           />
         </ReportCard>
       </View>
-      <MetricSheet metric={explainedMetric} report={report} onClose={() => setExplainedMetric(null)} />
+      <MetricSheet
+        metric={explainedMetric}
+        report={report}
+        onClose={() => setExplainedMetric(null)}
+      />
     </ScrollContent>
   );
 }

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Chip } from '../../../components/buttons/Chip';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { spacing } from '../../../themes/dimensions';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { radius, spacing } from '../../../themes/dimensions';
 

@@ -1,7 +1,6 @@
 import moment from 'moment-timezone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { Typography } from '../../../components/typography/Typography';
 import { radius, spacing } from '../../../themes/dimensions';
 import { createThemedStyles } from '../../../themes/theme';
@@ -39,7 +38,11 @@ export function WeekdayChart({ weekdays }: WeekdayChartProps): ReactElement {
               {formatRate(occupiedRate)}
             </Typography>
             <View style={[styles.bar, { height: (occupiedRate / axisRate) * MAX_BAR_HEIGHT }]} />
-            <Typography variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Typography
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {day.format('ddd')}
             </Typography>
           </View>

@@ -1,7 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import Globe from 'lucide-react-native/icons/globe';
 import Layers from 'lucide-react-native/icons/layers';
-
 import { t } from '../../../i18n/i18n';
 import type { Schema } from '../../../types/api';
 import type { SelectOption } from '../../../types/select-option';
