@@ -25,6 +25,11 @@ export function ExportButton({ scope, range }: ExportButtonProps): ReactElement 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
 
+  function startExport(): void {
+    closeSheet();
+    exportBookings.mutate({ ...range, ...scope.filter });
+  }
+
   return (
     <>
       <IconButton
@@ -44,10 +49,7 @@ export function ExportButton({ scope, range }: ExportButtonProps): ReactElement 
             label={t('insights.export.confirm')}
             icon={Share}
             isDisabled={!isOnline}
-            isLoading={exportBookings.isPending}
-            onPress={() =>
-              exportBookings.mutate({ ...range, ...scope.filter }, { onSuccess: closeSheet })
-            }
+            onPress={startExport}
           />
         }
       >
