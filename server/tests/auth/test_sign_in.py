@@ -1,11 +1,7 @@
 from datetime import timedelta
 
 from pindesk.models import UserStatus
-from tests.defaults import PASSWORD
-
-
-def post_sign_in(client, *, email="erin@example.com", password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.auth.api import post_sign_in
 
 
 def test_sign_in_returns_a_token_for_the_user(client, employee):
