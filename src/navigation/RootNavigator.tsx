@@ -1,6 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useSessionManager } from '../hooks/useSession';
+import { HasQueuedLinkContext, useVerificationLink } from '../hooks/useVerificationLink';
 import { usePlatform } from '../platform/platform-context';
 import { useClientState } from '../redux/store';
 import { SessionNavigator } from './SessionNavigator';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement | null {
   const { restoreSession } = useSessionManager();
   const isCacheRestoring = useIsRestoring();
   const sessionStatus = useClientState(state => state.session.status);
+  const { hasQueuedLink } = useVerificationLink(sessionStatus === 'signedIn');
 
   useEffect(() => {
     if (sessionStatus !== 'restoring') {
@@ -30,8 +32,10 @@ export function RootNavigator(): ReactElement | null {
     return <SessionNavigator />;
   }
   return (
-    <StackContainer>
-      <SignedOutStack />
-    </StackContainer>
+    <HasQueuedLinkContext value={hasQueuedLink}>
+      <StackContainer>
+        <SignedOutStack />
+      </StackContainer>
+    </HasQueuedLinkContext>
   );
 }

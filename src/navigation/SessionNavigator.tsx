@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { CurrentUserContext, currentUserQuery } from '../hooks/useCurrentUser';
 import { StartupScreen } from '../screens/startup/StartupScreen';
 import { SignedInNavigator } from './SignedInNavigator';
+import { StackContainer } from './StackContainer';
+import { pendingStack } from './pending-stack';
+
+const PendingStack = pendingStack.getComponent();
 
 export function SessionNavigator(): ReactElement {
   const user = useQuery(currentUserQuery);
@@ -12,7 +16,13 @@ export function SessionNavigator(): ReactElement {
   }
   return (
     <CurrentUserContext value={user.data}>
-      <SignedInNavigator />
+      {user.data.status === 'pending' ? (
+        <StackContainer>
+          <PendingStack />
+        </StackContainer>
+      ) : (
+        <SignedInNavigator />
+      )}
     </CurrentUserContext>
   );
 }

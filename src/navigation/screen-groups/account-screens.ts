@@ -1,1 +1,7 @@
-export const accountScreens = {};
+import { AccountDeletionScreen } from '../../screens/profile/AccountDeletionScreen';
+import { PasswordChangeScreen } from '../../screens/profile/PasswordChangeScreen';
+
+export const accountScreens = {
+  AccountDeletion: AccountDeletionScreen,
+  PasswordChange: PasswordChangeScreen,
+};

@@ -1,5 +1,39 @@
 import type { ErrorTranslations } from '../../error-translations';
 
-export const profile = {} as const;
+export const profile = {
+  roles: { employee: 'Employee', admin: 'Administrator' },
+  version: 'Pindesk {{version}}',
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  passwordChange: {
+    title: 'Change password',
+    description: 'You’ll stay signed in here, and be signed out on your other phones.',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    submit: 'Save password',
+    success: 'Your password has been changed.',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    description: 'Your bookings stay as they are. Check-in reminders stop on this phone.',
+  },
+  deletion: {
+    title: 'Delete account',
+    description: 'This can’t be undone. Here’s what happens:',
+    personalData: 'Your name, email and mobile number are erased',
+    upcomingBookings: 'Your upcoming bookings are cancelled',
+    pastBookings: 'Past bookings are kept, without your name',
+    passwordHint: 'Enter your password to confirm it’s you.',
+    submit: 'Delete my account',
+    success: 'Your account has been deleted.',
+  },
+} as const;
 
-export const profileErrors = {} as const satisfies ErrorTranslations;
+export const profileErrors = {
+  lastAdmin: 'Pindesk needs at least one administrator. Make someone else an administrator first.',
+} as const satisfies ErrorTranslations;

@@ -1,0 +1,9 @@
+export const SECOND_MS = 1_000;
+export const SECONDS_PER_MINUTE = 60;
+
+/** Formats 62 as "1:02". */
+export function formatCountdown(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
+  const seconds = totalSeconds % SECONDS_PER_MINUTE;
+  return `${minutes}:${String(seconds).padStart(2, '0')}`;
+}
