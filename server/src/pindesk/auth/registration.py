@@ -16,6 +16,7 @@ from pindesk.auth.locks import lock_key
 from pindesk.auth.otp_delivery import send_otp
 from pindesk.auth.passwords import hash_password
 from pindesk.auth.schemas import RegistrationRequest
+from pindesk.auth.sessions import create_user_session
 from pindesk.context import AppContext
 from pindesk.models import User, UserStatus
 from pindesk.organization.settings import load_settings
@@ -58,16 +59,18 @@ async def create_pending_user(
 
 async def register_user(
     session: AsyncSession, *, details: RegistrationRequest, context: AppContext, now: datetime
-) -> User:
+) -> tuple[User, str]:
+    """Return the pending user and the token of their session."""
     await validate_email_domain(session, email=details.email)
     # Return the connection to the pool while the password is hashed.
     await session.commit()
     user = await create_pending_user(session, details=details, now=now)
+    token = create_user_session(session, user_id=user.id, now=now)
     await queue_verification_email(session, user=user, now=now)
     # The account is kept, and its verification status reports the failure.
     with suppress(SmsNotSentError):
         await send_otp(session, user=user, context=context, now=now)
-    return user
+    return user, token
 
 
 async def replace_pending_mobile(

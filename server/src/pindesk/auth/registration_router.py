@@ -20,7 +20,6 @@ from pindesk.auth.schemas import (
     SessionResponse,
     VerificationStatus,
 )
-from pindesk.auth.sessions import create_user_session
 from pindesk.auth.verification_status import load_verification_status
 from pindesk.dependencies import Context, DatabaseSession, Now
 from pindesk.users.schemas import User
@@ -32,8 +31,7 @@ router = APIRouter(tags=["auth"])
 async def register_user(
     body: RegistrationRequest, session: DatabaseSession, context: Context, now: Now
 ) -> SessionResponse:
-    user = await registration.register_user(session, details=body, context=context, now=now)
-    token = create_user_session(session, user_id=user.id, now=now)
+    user, token = await registration.register_user(session, details=body, context=context, now=now)
     return SessionResponse(token=token, user=User.model_validate(user))
 
 
