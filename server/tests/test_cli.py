@@ -89,13 +89,13 @@ def test_migrate_prepares_an_empty_database_for_create_admin(unmigrated_database
 def test_create_admin_before_migrate_names_the_missing_step(unmigrated_database):
     result = run_create_admin(*FIRST_RUN_OPTIONS)
 
-    assert get_failure(result) == (1, "Has `pindesk migrate` succeeded?")
+    assert get_failure(result) == (1, "The database has no schema. Run `pindesk migrate` first.")
 
 
 def test_missing_database_is_reported(database_url):
     result = run_command("migrate", env={"DATABASE_URL": f"{database_url}_missing"})
 
-    assert result.output.startswith("Cannot connect to the database at DATABASE_URL")
+    assert result.output.startswith("Cannot use the database at DATABASE_URL")
 
 
 def test_first_administrator_signs_in_to_a_configured_organization(fresh_database, client):

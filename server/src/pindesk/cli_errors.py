@@ -4,9 +4,10 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from asyncpg import UndefinedTableError
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import ProgrammingError
+from sqlalchemy.exc import DBAPIError
 
 from pindesk.config import Config, DatabaseConfig
 from pindesk.error_responses import CONNECTION_ERRORS
@@ -28,6 +29,12 @@ def format_validation_error(error: ValidationError) -> str:
     )
 
 
+def format_database_error(error: BaseException) -> str:
+    if isinstance(error, UndefinedTableError):
+        return "The database has no schema. Run `pindesk migrate` first."
+    return f"Cannot use the database at DATABASE_URL: {error!r}"
+
+
 @contextmanager
 def exit_on_expected_error() -> Iterator[None]:
     try:
@@ -36,9 +43,7 @@ def exit_on_expected_error() -> Iterator[None]:
         sys.exit(format_validation_error(error))
     except ApiError as error:
         sys.exit(error.message)
-    except ProgrammingError as error:
-        sys.exit(
-            f"The database refused a statement: {error.orig}\nHas `pindesk migrate` succeeded?"
-        )
+    except DBAPIError as error:
+        sys.exit(format_database_error(error.driver_exception))
     except CONNECTION_ERRORS as error:
-        sys.exit(f"Cannot connect to the database at DATABASE_URL: {error!r}")
+        sys.exit(format_database_error(error))
