@@ -10,11 +10,11 @@ export function createAccountRoutes(state: FakeState): FakeRoute[] {
   return [
     ...createRegistrationRoutes(state),
     defineRoute('post', '/auth/forgot', () => undefined),
-    defineRoute('put', '/auth/password', ({ body, requireUser }) => {
+    defineRoute('put', '/auth/password', ({ body, requireUser }): undefined => {
       const user = requirePassword(requireUser(), body.currentPassword);
       user.password = body.newPassword;
     }),
-    defineRoute('post', '/me/delete', ({ body, requireUser }) => {
+    defineRoute('post', '/me/delete', ({ body, requireUser }): undefined => {
       const user = requirePassword(requireUser(), body.password);
       const otherUsers = state.users.filter(({ id }) => id !== user.id);
       if (!otherUsers.some(({ role }) => role === 'admin')) {

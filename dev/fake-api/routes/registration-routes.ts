@@ -66,7 +66,7 @@ export function createRegistrationRoutes(state: FakeState): FakeRoute[] {
       checkSmsCode(smsCode, body.code);
       return updatePendingUser(requireUser(), { mobileVerified: true });
     }),
-    defineRoute('post', '/auth/otp/resend', ({ requireUser }) => {
+    defineRoute('post', '/auth/otp/resend', ({ requireUser }): undefined => {
       smsCode = createSmsCode();
       if (getOtpState(smsCode, requireUser().mobile) === 'notSent') {
         refuseRequest(424, 'smsNotSent');
@@ -88,7 +88,7 @@ export function createRegistrationRoutes(state: FakeState): FakeRoute[] {
         ? refuseRequest(422, 'linkUsed')
         : updatePendingUser(user, { emailVerified: true });
     }),
-    defineRoute('post', '/auth/email/resend', () => {
+    defineRoute('post', '/auth/email/resend', (): undefined => {
       emailSentAtMs = Date.now();
     }),
     defineRoute('put', '/auth/email', ({ body, requireUser }) => {
