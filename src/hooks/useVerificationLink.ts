@@ -3,7 +3,7 @@ import { t } from '../i18n/i18n';
 import { usePlatform } from '../platform/platform-context';
 import { getErrorMessage } from '../services/http/error-messages';
 import type { ApiError } from '../services/http/http-errors';
-import { showToast } from '../services/toast/toast';
+import { showToast, type ToastType } from '../services/toast/toast';
 import { useVerifyEmail } from './useRegistration';
 
 const VERIFICATION_URL_PATTERN = /^pindesk:\/\/verify-email\/?\?token=([\w-]+)/;
@@ -11,41 +11,43 @@ const VERIFICATION_URL_PATTERN = /^pindesk:\/\/verify-email\/?\?token=([\w-]+)/;
 /** Whether a verification link is waiting for its user to sign in. */
 export const HasQueuedLinkContext = createContext(false);
 
-function showLinkRefusal(error: ApiError): void {
-  // The web page opens the app both at once and by a button, so a link often arrives twice.
-  showToast(error.code === 'linkUsed' ? 'info' : 'error', getErrorMessage(error));
-}
-
 /** Submits each verification link that opens the app, as soon as there is a session. */
 export function useVerificationLink(hasSession: boolean): { hasQueuedLink: boolean } {
   const { deepLinks } = usePlatform();
   const verifyEmail = useVerifyEmail();
-  const [queuedToken, setQueuedToken] = useState<string | null>(null);
+  // An object, so that opening the same link again submits it again.
+  const [queuedLink, setQueuedLink] = useState<{ token: string } | null>(null);
 
   useEffect(() => {
-    function queueToken(url: string | null): void {
+    function queueLink(url: string | null): void {
       const token = url?.match(VERIFICATION_URL_PATTERN)?.[1];
       if (token) {
-        setQueuedToken(token);
+        setQueuedLink({ token });
       }
     }
-    void deepLinks.getInitialUrl().then(queueToken);
-    return deepLinks.subscribe(queueToken);
+    void deepLinks.getInitialUrl().then(queueLink);
+    return deepLinks.subscribe(queueLink);
   }, [deepLinks]);
 
-  const submitToken = useEffectEvent((token: string) => {
-    setQueuedToken(null);
+  function dequeueLink(toastType: ToastType, message: string): void {
+    setQueuedLink(null);
+    showToast(toastType, message);
+  }
+
+  const submitToken = useEffectEvent((token: string) =>
     verifyEmail.mutate(token, {
-      onSuccess: () => showToast('success', t('account.emailVerification.verified')),
-      onRefusal: showLinkRefusal,
-    });
-  });
+      onSuccess: () => dequeueLink('success', t('account.emailVerification.verified')),
+      // The web page opens the app both at once and by a button, so a link often arrives twice.
+      onRefusal: error =>
+        dequeueLink(error.code === 'linkUsed' ? 'info' : 'error', getErrorMessage(error)),
+    }),
+  );
 
   useEffect(() => {
-    if (hasSession && queuedToken !== null) {
-      submitToken(queuedToken);
+    if (hasSession && queuedLink) {
+      submitToken(queuedLink.token);
     }
-  }, [hasSession, queuedToken]);
+  }, [hasSession, queuedLink]);
 
-  return { hasQueuedLink: queuedToken !== null };
+  return { hasQueuedLink: queuedLink !== null };
 }
