@@ -5,14 +5,17 @@ import { readFileSync, statSync } from 'node:fs';
 
 const MAX_BYTECODE_BYTES = 9_000_000;
 const DEVELOPMENT_SOURCE = /^\/(dev|e2e|test)\/|\.test\.tsx?$|\/react-native-web\//;
+const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
+// Hermes runs as a separate step, because the source map of --bytecode omits JSON modules.
 function buildBundle(platform, outputDirectory) {
   const options = [
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--bytecode',
-    `--bundle-output=${outputDirectory}/main.jsbundle`,
+    '--minify=false',
+    `--bundle-output=${outputDirectory}/main.js`,
     `--sourcemap-output=${outputDirectory}/main.map`,
     `--assets-dest=${outputDirectory}`,
   ];
@@ -33,7 +36,21 @@ function checkSources(sourceMapPath) {
   );
 }
 
-function checkSize(bundlePath) {
+function checkBytecode(scriptPath, bundlePath) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(`${scriptPath} is not compiled: hermesc has no Linux build for ${process.arch}`);
+    return;
+  }
+
+  execFileSync(HERMESC_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    bundlePath,
+    scriptPath,
+  ]);
   const { size } = statSync(bundlePath);
   console.log(`${bundlePath}: ${size} bytes of bytecode, limit ${MAX_BYTECODE_BYTES}`);
   assert(size <= MAX_BYTECODE_BYTES, `${bundlePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
@@ -43,5 +60,5 @@ for (const platform of ['android', 'ios']) {
   const outputDirectory = `build/${platform}`;
   buildBundle(platform, outputDirectory);
   checkSources(`${outputDirectory}/main.map`);
-  checkSize(`${outputDirectory}/main.jsbundle`);
+  checkBytecode(`${outputDirectory}/main.js`, `${outputDirectory}/main.jsbundle`);
 }
