@@ -6,6 +6,11 @@ def post_desk(client, *, floor, **overrides):
     return client.post(f"/admin/floors/{floor.id}/desks", json=body)
 
 
+def post_desk_batch(client, *, floor, labels):
+    desks = [{"label": label, "x": 0.5, "y": 0.5} for label in labels]
+    return client.post(f"/admin/floors/{floor.id}/desks/batch-create", json={"desks": desks})
+
+
 def patch_desk(client, *, desk, **changes):
     return client.patch(f"/admin/desks/{desk.id}", json=changes)
 

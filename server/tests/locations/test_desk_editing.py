@@ -5,12 +5,7 @@ import pytest
 
 from tests.bookings.api import get_desk_availability, get_error
 from tests.concurrency import run_concurrently
-from tests.locations.admin_api import list_desk_labels, patch_desk, post_desk
-
-
-def post_desk_batch(client, *, floor, labels):
-    desks = [{"label": label, "x": 0.5, "y": 0.5} for label in labels]
-    return client.post(f"/admin/floors/{floor.id}/desks/batch-create", json={"desks": desks})
+from tests.locations.admin_api import list_desk_labels, patch_desk, post_desk, post_desk_batch
 
 
 def test_new_desk_has_a_token_without_look_alikes(admin_client, floor):

@@ -1,6 +1,6 @@
+from subprocess import SubprocessError
 from uuid import UUID
 
-from anyio import BrokenWorkerProcess
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.errors import PayloadTooLargeError
@@ -23,7 +23,7 @@ async def replace_plan(session: AsyncSession, *, floor_id: UUID, content: bytes)
     await session.commit()
     try:
         plan = await run_in_worker_process(convert_plan, content)
-    except (TimeoutError, BrokenWorkerProcess) as error:
+    except SubprocessError as error:
         raise PlanTooComplexError("the conversion of file timed out or crashed") from error
     floor = await lock_floor(session, floor_id=floor_id)
     await save_plan(session, floor=floor, plan=plan)
