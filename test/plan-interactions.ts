@@ -29,11 +29,19 @@ export async function firePlanGesture(testId: string, events: object[]) {
   await advanceTime(ANIMATION_DURATION_MS);
 }
 
+function buildTapEvents(point: Point) {
+  return [State.BEGAN, State.ACTIVE].map(state => ({ state, ...getViewportPosition(point) }));
+}
+
 /** Taps a plan point, from 0 to 1 on each axis, such as a desk. */
 export async function tapPlan(point: Point) {
-  const position = getViewportPosition(point);
-  await firePlanGesture('plan-pin-tap', [position]);
-  await firePlanGesture('plan-tap', [position]);
+  const events = buildTapEvents(point);
+  await firePlanGesture('plan-pin-tap', events);
+  await firePlanGesture('plan-tap', events);
+}
+
+export function doubleTapPlan(point: Point) {
+  return firePlanGesture('plan-double-tap', buildTapEvents(point));
 }
 
 export async function dragOnPlan(from: Point, to: Point) {

@@ -87,7 +87,6 @@ test('book with long names, a closure and no network', async ({
   await page.getByRole('radio', { name: 'Second floor' }).tap();
   await captureScreenshot('book-long-names');
 
-  await tapDesk(page, 'D-07');
   await context.setOffline(true);
   await page.getByRole('checkbox', { name: THREE_DAYS[0] }).tap();
   await captureScreenshot('book-offline');
@@ -114,4 +113,6 @@ test('who is in', async ({ page, openApp, captureScreenshot }) => {
     .first()
     .tap();
   await captureScreenshot('book-nearby');
+  await tapDesk(page, 'A-07');
+  await captureScreenshot('book-taken-desk');
 });

@@ -1,11 +1,6 @@
-import {
-  useInfiniteQuery,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import {
   fetchColleagueBookings,
-  fetchColleagues,
   setFavoriteColleague,
   updateVisibility,
   type ColleagueBookingFilter,
@@ -14,38 +9,16 @@ import type { Schema } from '../types/api';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useSetCurrentUser } from './useCurrentUser';
 import { BOOKINGS_KEY } from './useInvalidateBookings';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const COLLEAGUES_KEY = [BOOKINGS_KEY, 'colleagues'];
 
-export interface ColleagueAttendance {
-  colleagues: Schema<'ColleagueWithBookings'>[];
-  totalCount: number;
-}
-
-/** Everyone who has opted in, favourites first. */
-export function useColleagues(search: string): UseInfiniteQueryResult<Schema<'Colleague'>[]> {
-  return useInfiniteQuery({
-    queryKey: [...COLLEAGUES_KEY, 'directory', search],
-    queryFn: ({ pageParam }) => fetchColleagues(search, pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
-  });
-}
-
 export function useColleagueBookings(
   filter: ColleagueBookingFilter,
-): UseInfiniteQueryResult<ColleagueAttendance> {
-  return useInfiniteQuery({
-    queryKey: [...COLLEAGUES_KEY, 'attendance', filter],
-    queryFn: ({ pageParam }) => fetchColleagueBookings(filter, pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => ({
-      colleagues: pages.flatMap(page => page.items),
-      totalCount: pages[0]?.totalCount ?? 0,
-    }),
-  });
+): PagedQuery<Schema<'ColleagueBookingPage'>> {
+  return usePagedQuery([...COLLEAGUES_KEY, filter], cursor =>
+    fetchColleagueBookings(filter, cursor),
+  );
 }
 
 export function useToggleFavoriteColleague(): ApiMutation<void, Schema<'Colleague'>> {

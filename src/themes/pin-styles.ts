@@ -31,7 +31,7 @@ export const pinStyles: Record<PinVariant, PinStyle> = {
   booked: { fill: booked, stroke: ring, glyph: 'person' },
   mine: { fill: mine, stroke: ring, glyph: 'star' },
   disabled: { fill: ring, stroke: booked, glyph: 'hatch' },
-  unknown: { fill: lightColors.inputFill, stroke: booked, glyph: 'dash' },
+  unknown: { fill: lightColors.inputFill, stroke: booked, glyph: 'question' },
   selected: { fill: selected, stroke: ring, glyph: 'check' },
   preview: { fill: lightColors.infoTint, stroke: mine, glyph: 'plus' },
   heat1: { fill: '#F1F9F1', stroke: HEAT_OUTLINE },

@@ -4,7 +4,10 @@ import type { FloorDesk } from '../types/floor-desk';
 const ACCENTS_AND_SEPARATORS = /[\u0300-\u036f\s._–-]/g;
 
 export function hasAmenities(desk: FloorDesk, amenities: Schema<'Amenity'>[]): boolean {
-  return amenities.every(amenity => desk.amenities.includes(amenity));
+  const hasDualMonitor = desk.amenities.includes('dualMonitor');
+  return amenities.every(
+    amenity => desk.amenities.includes(amenity) || (amenity === 'monitor' && hasDualMonitor),
+  );
 }
 
 export function listFreeDesks(

@@ -9,6 +9,7 @@ import type { PlanLayout } from '../../utils/plan-geometry';
 import { PinLabels } from './PinLabels';
 import { PinLayers } from './PinLayers';
 import { PlanBackground } from './PlanBackground';
+import { PlanHint } from './PlanHint';
 import { PlanImageNotice } from './PlanImageNotice';
 import { SelectedPin } from './SelectedPin';
 import { ZoomControls } from './ZoomControls';
@@ -28,6 +29,7 @@ export function PlanCanvas({
   layout,
   selectedPinIds = [],
   focusedPinId,
+  hint,
   onPressPin,
   onPressPlan,
   onMovePin,
@@ -78,6 +80,9 @@ export function PlanCanvas({
             hasFailed={floor.planImageUrl !== null}
             onRetry={() => setFailedImageUrl(undefined)}
           />
+        )}
+        {hint !== undefined && imageUrl !== null && layout.controlsDirection === 'row' && (
+          <PlanHint text={hint} transform={transform} />
         )}
         <ZoomControls
           direction={layout.controlsDirection}

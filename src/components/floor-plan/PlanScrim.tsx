@@ -10,5 +10,5 @@ export function PlanScrim(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: 'rgba(0, 0, 0, 0.14)' },
+  scrim: { backgroundColor: 'rgba(0, 0, 0, 0.12)' },
 });

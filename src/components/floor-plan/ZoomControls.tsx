@@ -10,6 +10,7 @@ import { MAX_SCALE, MIN_SCALE, type PlanLayout } from '../../utils/plan-geometry
 import { IconButton } from '../buttons/IconButton';
 
 export const ZOOM_CONTROLS_THICKNESS = sizes.touchTarget + 2 * spacing.xs;
+export const ZOOM_CONTROLS_LENGTH = 3 * sizes.touchTarget + 2 * spacing.sm;
 const ZOOM_STEP = 1.75;
 
 interface ZoomControlsProps {

@@ -28,6 +28,8 @@ export interface PlanContent extends PlanCallbacks {
   selectedPinIds?: string[];
   /** The plan zooms in and centres on this pin whenever the id changes. */
   focusedPinId?: string;
+  /** Shown beside the zoom buttons at 1×, if there is room. */
+  hint?: string;
 }
 
 /** What a layer needs to position itself over the plan. */

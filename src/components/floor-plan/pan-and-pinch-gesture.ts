@@ -11,6 +11,7 @@ import {
   zoomAbout,
   type PlanLayout,
   type PlanTransform,
+  type Point,
 } from '../../utils/plan-geometry';
 import type { PinDrag } from './usePinDrag';
 import type { CameraValues } from './usePlanCamera';
@@ -20,14 +21,24 @@ function readTransform({ scale, x, y }: CameraValues, layout: PlanLayout): PlanT
   return clampTransform({ scale: scale.get(), x: x.get(), y: y.get() }, layout);
 }
 
-function createPinchGesture(camera: CameraValues, layout: PlanLayout): PinchGesture {
-  const { scale, x, y, activeGestureCount } = camera;
+function getCentroid(touches: Point[]): Point {
+  'worklet';
+  return {
+    x: touches.reduce((sum, touch) => sum + touch.x, 0) / touches.length,
+    y: touches.reduce((sum, touch) => sum + touch.y, 0) / touches.length,
+  };
+}
 
+function createPinchGesture(camera: CameraValues, layout: PlanLayout): PinchGesture {
+  const { scale, x, y, focalPoint, activeGestureCount } = camera;
+
+  // Touches are relative to the view on every platform, which `focalX` and `focalY` are not.
   return Gesture.Pinch()
     .withTestId('plan-pinch')
+    .onTouchesMove(({ allTouches }) => focalPoint.set(getCentroid(allTouches)))
     .onStart(() => activeGestureCount.set(activeGestureCount.get() + 1))
-    .onChange(({ focalX, focalY, scaleChange }) => {
-      const zoom = { position: { x: focalX, y: focalY }, factor: scaleChange };
+    .onChange(({ scaleChange }) => {
+      const zoom = { position: focalPoint.get(), factor: scaleChange };
       const next = zoomAbout(readTransform(camera, layout), zoom, layout);
       scale.set(next.scale);
       x.set(next.x);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import {
   ReduceMotion,
   useAnimatedReaction,
@@ -24,6 +24,7 @@ const ZOOM_ANIMATION = { duration: 220 };
 const SETTLE_DEBOUNCE = { duration: 60, reduceMotion: ReduceMotion.Never };
 
 export interface CameraValues extends Record<keyof PlanTransform, SharedValue<number>> {
+  focalPoint: SharedValue<Point>;
   activeGestureCount: SharedValue<number>;
 }
 
@@ -42,11 +43,9 @@ export function usePlanCamera(layout: PlanLayout): PlanCamera {
   const scale = useSharedValue(initialTransform.scale);
   const x = useSharedValue(initialTransform.x);
   const y = useSharedValue(initialTransform.y);
+  const focalPoint = useSharedValue(getVisibleCenter(layout));
   const activeGestureCount = useSharedValue(0);
-  const values = useMemo(
-    () => ({ scale, x, y, activeGestureCount }),
-    [scale, x, y, activeGestureCount],
-  );
+  const values = { scale, x, y, focalPoint, activeGestureCount };
   // Clamping here keeps the plan in bounds when the layout changes.
   const transform = useDerivedValue(() =>
     clampTransform({ scale: scale.get(), x: x.get(), y: y.get() }, layout),

@@ -35,7 +35,7 @@ export function ColleagueList({
   if (!query.data) {
     return <QueryFallback query={query} />;
   }
-  const { colleagues } = query.data;
+  const colleagues = query.data.pages.flatMap(page => page.items);
   if (colleagues.length === 0) {
     const cause = search === '' ? 'empty' : 'noMatch';
     return (

@@ -7,10 +7,6 @@ export interface ColleagueBookingFilter {
   search: string;
 }
 
-export function fetchColleagues(search: string, cursor?: string): Promise<Schema<'ColleaguePage'>> {
-  return sendRequest('get', '/colleagues', { query: { search, cursor } });
-}
-
 export function fetchColleagueBookings(
   filter: ColleagueBookingFilter,
   cursor?: string,

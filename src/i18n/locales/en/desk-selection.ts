@@ -2,6 +2,7 @@ import type { ErrorTranslations } from '../../error-translations';
 
 export const deskSelection = {
   book: 'Book',
+  planHint: 'Tap a green desk to pick it',
   closed: 'Closed',
   freeCount_one: '{{freeCount}} of {{count}} desk free',
   freeCount_other: '{{freeCount}} of {{count}} desks free',

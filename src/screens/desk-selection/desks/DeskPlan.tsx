@@ -8,7 +8,7 @@ import type { PlanPin } from '../../../components/floor-plan/floor-plan-types';
 import { useClientState } from '../../../redux/store';
 import { spacing, tabBarSizes } from '../../../themes/dimensions';
 import type { FloorDesk } from '../../../types/floor-desk';
-import { hasAmenities, hasKnownAvailability } from '../../../utils/desk-filters';
+import { hasAmenities, hasKnownAvailability, listFreeDesks } from '../../../utils/desk-filters';
 import type { DeskViewProps } from './desk-view-props';
 
 const KNOWN_STATES: FloorDesk['state'][] = ['free', 'booked', 'mine', 'disabled'];
@@ -49,6 +49,7 @@ export function DeskPlan({
         pins={pins}
         selectedPinIds={selectedDeskIds}
         focusedPinId={colleagueDeskId}
+        hint={listFreeDesks(desks).length > 0 ? t('deskSelection.planHint') : undefined}
         onPressPin={onPressDesk}
         style={styles.plan}
       />

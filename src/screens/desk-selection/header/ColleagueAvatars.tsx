@@ -25,10 +25,11 @@ export function ColleagueAvatars({ locationId, date }: ColleagueAvatarsProps): R
   const navigation = useNavigation();
   const { data, refetch } = useColleagueBookings({ locationId, date, search: '' });
   useRefetchOnFocus(refetch);
-  const label = t('colleagues.button', { count: data?.totalCount ?? 0 });
+  const { items = [], totalCount = 0 } = data?.pages[0] ?? {};
+  const label = t('colleagues.button', { count: totalCount });
   const openColleagues = (): void => navigation.navigate('Colleagues', { date });
 
-  if (!data?.totalCount) {
+  if (totalCount === 0) {
     return (
       <IconButton
         variant="filled"
@@ -40,15 +41,15 @@ export function ColleagueAvatars({ locationId, date }: ColleagueAvatarsProps): R
   }
   return (
     <Touchable aria-label={label} onPress={openColleagues} style={styles.stack}>
-      {data.colleagues.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
+      {items.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
         <View key={id} style={styles.ring}>
           <Avatar name={name} size="small" />
         </View>
       ))}
-      {data.totalCount > MAX_AVATAR_COUNT && (
+      {totalCount > MAX_AVATAR_COUNT && (
         <View style={[styles.ring, styles.remainder]}>
           <Typography variant="captionStrong" color="primaryText" allowFontScaling={false}>
-            +{data.totalCount - MAX_AVATAR_COUNT}
+            +{totalCount - MAX_AVATAR_COUNT}
           </Typography>
         </View>
       )}

@@ -18,6 +18,8 @@ export function SuggestionBanner({
 }: SuggestionBannerProps): ReactElement {
   const { t } = useTranslation();
   const name = useClientState(state => state.bookingDraft.nearbyColleague?.name ?? '');
+  // The tray has its own Book button, for other desks.
+  const isTrayOpen = useClientState(state => state.bookingDraft.deskIds.length > 0);
   const details = [
     t(`deskSelection.suggestion.reasons.${reason}`, { name }),
     ...listAmenityLabels(desk.amenities).slice(0, 1),
@@ -30,12 +32,14 @@ export function SuggestionBanner({
       title={t('deskSelection.suggestion.title', { label: desk.label })}
       detail={details.join(' · ')}
     >
-      <Button
-        size="small"
-        label={t('deskSelection.book')}
-        accessibilityLabel={t('deskSelection.suggestion.book', { label: desk.label })}
-        onPress={onBook}
-      />
+      {!isTrayOpen && (
+        <Button
+          size="small"
+          label={t('deskSelection.book')}
+          accessibilityLabel={t('deskSelection.suggestion.book', { label: desk.label })}
+          onPress={onBook}
+        />
+      )}
     </ActionBanner>
   );
 }
