@@ -46,15 +46,15 @@ it('narrows the list to disabled accounts', async () => {
   expect(screen.getByText(/@example.com/)).toHaveTextContent('jonas.lind@example.com');
 });
 
-it('requests the next page of a search with its cursor', async () => {
+it('requests the next page of a search at the end of the list', async () => {
   const { api } = await renderPeople();
   const [maya] = api.state.users;
   api.state.users.push(
     ...Array.from({ length: 50 }, (_, index) => ({ ...maya, id: `user-${index}` })),
   );
-  await searchPeople('maya');
 
-  await pressButton('Show more');
+  // Jest measures no row heights, so the end of the list is in view at once.
+  await searchPeople('maya');
 
   expect(api.requests.at(-1)?.query).toEqual({ search: 'maya', cursor: '50' });
 });
