@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useId, useState, type ReactElement } from 'react';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -9,6 +9,7 @@ import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './SheetPanel'
  * through a portal, one commit after their parent, so keep an input's state inside a child.
  */
 export function Sheet({ isOpen, ...panelProps }: SheetPanelProps): ReactElement | null {
+  const sheetId = useId();
   const isVisible = useIsFocused() && isOpen;
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
   const [openCount, setOpenCount] = useState(0);
@@ -33,9 +34,10 @@ export function Sheet({ isOpen, ...panelProps }: SheetPanelProps): ReactElement 
   if (phase === 'closed') {
     return null;
   }
+  // The portal host renders all sheets in one array, so each needs a key of its own.
   return (
-    <Portal key={openCount}>
-      <SheetPanel isOpen={isVisible} {...panelProps} />
+    <Portal>
+      <SheetPanel key={`${sheetId}-${openCount}`} isOpen={isVisible} {...panelProps} />
     </Portal>
   );
 }
