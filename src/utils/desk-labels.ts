@@ -27,9 +27,3 @@ export function findUnusedLabel(startLabel: string, desks: LabelledDesk[]): stri
   }
   return label;
 }
-
-/** Ignores case and separators, so "c04" finds C-04. */
-export function matchesLabelSearch(label: string, search: string): boolean {
-  const normalizeText = (text: string): string => text.toLowerCase().replace(/[\s._/-]/g, '');
-  return normalizeText(label).includes(normalizeText(search));
-}

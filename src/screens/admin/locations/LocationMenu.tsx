@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -26,11 +28,17 @@ interface LocationMenuProps {
 /** A location's options button, with its menu and the sheets that the menu leads to. */
 export function LocationMenu({ location }: LocationMenuProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const updateLocation = useUpdateLocation(location.id);
   const deleteLocation = useDeleteLocation();
   const [sheet, setSheet] = useState<'menu' | 'edit' | 'floors' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
+
+  function openClosures(): void {
+    closeSheet();
+    navigation.navigate('Closures', { locationId: location.id });
+  }
 
   return (
     <View style={styles.button}>
@@ -59,6 +67,12 @@ export function LocationMenu({ location }: LocationMenuProps): ReactElement {
             hasChevron
             isDisabled={!isOnline || location.floors.length === 0}
             onPress={() => setSheet('floors')}
+          />
+          <ListRow
+            icon={CalendarOff}
+            title={t('adminLocations.location.closures')}
+            hasChevron
+            onPress={openClosures}
           />
         </ListGroup>
         <ListGroup>

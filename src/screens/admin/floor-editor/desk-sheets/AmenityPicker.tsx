@@ -5,6 +5,7 @@ import { Chip } from '../../../../components/buttons/Chip';
 import { AMENITIES, AMENITY_ICONS } from '../../../../constants/amenities';
 import { spacing } from '../../../../themes/dimensions';
 import type { Schema } from '../../../../types/api';
+import { toggleItem } from '../../../../utils/toggle-item';
 
 interface AmenityPickerProps {
   amenities: Schema<'Amenity'>[];
@@ -18,11 +19,6 @@ export function AmenityPicker({
   onChange,
 }: AmenityPickerProps): ReactElement {
   const { t } = useTranslation();
-
-  function toggleAmenity(amenity: Schema<'Amenity'>): void {
-    const otherAmenities = amenities.filter(other => other !== amenity);
-    onChange(amenities.includes(amenity) ? otherAmenities : [...amenities, amenity]);
-  }
 
   return (
     <ScrollView
@@ -39,7 +35,7 @@ export function AmenityPicker({
           leadingIcon={AMENITY_ICONS[amenity]}
           isSelected={amenities.includes(amenity)}
           isDisabled={isDisabled}
-          onPress={() => toggleAmenity(amenity)}
+          onPress={() => onChange(toggleItem(amenities, amenity))}
         />
       ))}
     </ScrollView>

@@ -7,7 +7,7 @@ import { FieldMessage } from '../../../../components/inputs/FieldMessage';
 import { SearchField } from '../../../../components/inputs/SearchField';
 import { spacing } from '../../../../themes/dimensions';
 import type { EditorDesk } from '../../../../utils/desk-edits';
-import { matchesLabelSearch } from '../../../../utils/desk-labels';
+import { matchesSearch } from '../../../../utils/desk-filters';
 
 const MAX_RESULT_COUNT = 20;
 
@@ -20,7 +20,7 @@ export interface DeskSearchProps {
 export function DeskSearch({ desks, onSelect }: DeskSearchProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = desks.filter(desk => matchesLabelSearch(desk.label, search));
+  const matches = desks.filter(desk => matchesSearch([desk.label], search));
   const hiddenCount = matches.length - MAX_RESULT_COUNT;
 
   return (
