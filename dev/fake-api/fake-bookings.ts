@@ -44,11 +44,12 @@ export function requireOwnBooking(state: FakeState, { path, requireUser }: FakeR
   );
 }
 
+export function requireFloor(state: FakeState, floorId: string): Schema<'Floor'> {
+  return requireById(state.locations.flatMap(({ floors }) => floors), floorId);
+}
+
 export function getDeskPlacement(state: FakeState, desk: FakeDesk): DeskPlacement {
-  const floor = requireById(
-    state.locations.flatMap(({ floors }) => floors),
-    desk.floorId,
-  );
+  const floor = requireFloor(state, desk.floorId);
   const location = requireById(state.locations, floor.locationId);
   return {
     deskLabel: desk.label,

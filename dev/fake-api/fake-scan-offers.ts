@@ -1,12 +1,13 @@
 import { AMENITIES } from '../../src/constants/amenities';
 import type { Schema } from '../../src/types/api';
 import { convertToWallClock } from '../../src/utils/calendar-dates';
+import { getAspectRatio } from '../../src/utils/plan-geometry';
 import {
   convertMinutesToTime,
   convertTimeToMinutes,
   SLOT_MINUTES,
 } from '../../src/utils/times-of-day';
-import { getDeskPlacement, listOverlappingBookings } from './fake-bookings';
+import { getDeskPlacement, listOverlappingBookings, requireFloor } from './fake-bookings';
 import type { FakeDesk, FakeState } from './fake-state';
 
 /** Offers a desk only if it is free from the next slot until closing. */
@@ -29,8 +30,9 @@ export function buildScanOffer(state: FakeState, scannedDesk: FakeDesk): Schema<
   }
 
   const bookedDeskIds = listOverlappingBookings(state, slot).map(({ deskId }) => deskId);
+  const aspectRatio = getAspectRatio(requireFloor(state, scannedDesk.floorId));
   const getDistance = ({ x, y }: FakeDesk): number =>
-    Math.hypot(x - scannedDesk.x, y - scannedDesk.y);
+    Math.hypot((x - scannedDesk.x) * aspectRatio, y - scannedDesk.y);
   const [desk] = state.desks
     .filter(
       ({ id, floorId, enabled }) =>

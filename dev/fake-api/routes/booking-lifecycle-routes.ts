@@ -3,7 +3,6 @@ import { computeCheckInWindow, listOverlappingBookings, requireOwnBooking } from
 import { defineRoute, refuseRequest, type FakeRoute } from '../fake-route';
 import type { FakeState } from '../fake-state';
 import { createCheckInRoutes } from './check-in-routes';
-import { createTransferRoutes } from './transfer-routes';
 
 const PAGE_SIZE = 50;
 
@@ -66,7 +65,15 @@ export function createBookingLifecycleRoutes(state: FakeState): FakeRoute[] {
       }
       return Object.assign(booking, slot, computeCheckInWindow(state, slot));
     }),
+    defineRoute('post', '/bookings/{booking_id}/transfer', request => {
+      const booking = requireOwnBooking(state, request);
+      const { colleagueId } = request.body;
+      if (listOverlappingBookings(state, booking).some(({ userId }) => userId === colleagueId)) {
+        refuseRequest(409, 'colleagueAlreadyBooked');
+      }
+      booking.userId = colleagueId;
+      booking.groupId = `transfer-${booking.id}`;
+    }),
     ...createCheckInRoutes(state),
-    ...createTransferRoutes(state),
   ];
 }

@@ -69,6 +69,10 @@ export const bookings = {
   },
   reschedule: {
     action: 'Change time',
+    subtitle: 'Running late? Move the start to keep your desk.',
+    checkedInSubtitle: 'Stay longer or finish earlier.',
+    submit: 'Change to {{timeRange}}',
+    deskTaken: 'Someone else has this desk for part of that time.',
     success: 'Booking changed to {{timeRange}}',
   },
   transfer: {

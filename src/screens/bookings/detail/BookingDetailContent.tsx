@@ -11,6 +11,7 @@ import { OpenScannerButton } from '../OpenScannerButton';
 import { BookingFields } from './BookingFields';
 import { BookingNotice } from './BookingNotice';
 import { EndBookingButton } from './EndBookingButton';
+import { RescheduleButton } from './RescheduleButton';
 import { TransferButton } from './TransferButton';
 
 const ACTIVE_PHASES: CheckInPhase[] = ['notYetOpen', 'open', 'checkedIn'];
@@ -46,7 +47,8 @@ export function BookingDetailContent({ booking }: BookingDetailContentProps): Re
       <BookingNotice booking={booking} phase={phase} />
       {isActive && (
         <View style={styles.changes}>
-          <TransferButton booking={booking} style={styles.changeButton} />
+<RescheduleButton booking={booking} now={now} style={styles.changeButton} />
+<TransferButton booking={booking} style={styles.changeButton} />
         </View>
       )}
     </ScrollContent>

@@ -8,7 +8,7 @@ import { Avatar } from '../../../components/lists/Avatar';
 import { Divider } from '../../../components/lists/Divider';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useColleagueDirectory } from '../../../hooks/useColleagueDirectory';
+import { useColleagues } from '../../../hooks/useColleagues';
 import { spacing } from '../../../themes/dimensions';
 import type { Schema } from '../../../types/api';
 
@@ -20,7 +20,7 @@ interface RecipientListProps {
 export function RecipientList({ search, onSelect }: RecipientListProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
-  const colleagues = useColleagueDirectory(search);
+  const colleagues = useColleagues(search);
 
   if (!colleagues.data) {
     return <QueryFallback query={colleagues} />;
