@@ -11,7 +11,13 @@ async function listSubjects(server: ServerControls) {
   return messages.map(({ subject }) => subject);
 }
 
-test('acceptance check 8: cancelling frees the desk and sends an email', async ({ page, openApp, server, adminApi, employeeApi }) => {
+test('acceptance check 8: cancelling frees the desk and sends an email', async ({
+  page,
+  openApp,
+  server,
+  adminApi,
+  employeeApi,
+}) => {
   const [desk] = await listSampleDesks(adminApi);
   await bookDesks(employeeApi, [desk]);
   await openApp(employee);
@@ -22,12 +28,21 @@ test('acceptance check 8: cancelling frees the desk and sends an email', async (
   await tapButton(page, 'Cancel booking');
 
   await openTab(page, 'Cancelled');
-  await expect(page.getByRole('button', { name: /^Desk A-01.*11 January.*Cancelled/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Desk A-01.*11 January.*Cancelled/ }),
+  ).toBeVisible();
   expect(await bookDesks(adminApi, [desk])).toMatchObject([{ status: 201 }]);
   expect(await listSubjects(server)).toContain('Cancelled: Desk A-01 on Mon 11 January');
 });
 
-test('acceptance check 9: only the booked desk’s code checks in', async ({ page, openApp, phone, server, adminApi, employeeApi }) => {
+test('acceptance check 9: only the booked desk’s code checks in', async ({
+  page,
+  openApp,
+  phone,
+  server,
+  adminApi,
+  employeeApi,
+}) => {
   const [desk, otherDesk] = await listSampleDesks(adminApi);
   await bookDesks(employeeApi, [desk]);
   await server.freezeClock(TEN_MINUTES_BEFORE_START);
@@ -40,11 +55,19 @@ test('acceptance check 9: only the booked desk’s code checks in', async ({ pag
   await phone.scanCode(desk.qrToken);
 
   await expect(page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
-  expect(await employeeApi('get', '/bookings/mine')).toMatchObject({ items: [{ status: 'checkedIn' }] });
+  expect(await employeeApi('get', '/bookings/mine')).toMatchObject({
+    items: [{ status: 'checkedIn' }],
+  });
   expect(await listSubjects(server)).toContain('Checked in: Desk A-01 on Mon 11 January');
 });
 
-test('acceptance check 10: a missed check-in frees the slot', async ({ page, openApp, server, adminApi, employeeApi }) => {
+test('acceptance check 10: a missed check-in frees the slot', async ({
+  page,
+  openApp,
+  server,
+  adminApi,
+  employeeApi,
+}) => {
   const [desk] = await listSampleDesks(adminApi);
   await bookDesks(employeeApi, [desk]);
 
@@ -58,7 +81,13 @@ test('acceptance check 10: a missed check-in frees the slot', async ({ page, ope
   expect(await bookDesks(adminApi, [desk], { start: '09:45' })).toMatchObject([{ status: 201 }]);
 });
 
-test('acceptance check 12: offline shows saved data and disables Book and Cancel', async ({ page, context, openApp, adminApi, employeeApi }) => {
+test('acceptance check 12: offline shows saved data and disables Book and Cancel', async ({
+  page,
+  context,
+  openApp,
+  adminApi,
+  employeeApi,
+}) => {
   const [desk] = await listSampleDesks(adminApi);
   await bookDesks(employeeApi, [desk], { dates: ['2027-01-12'] });
   await openApp(employee);
@@ -77,7 +106,14 @@ test('acceptance check 12: offline shows saved data and disables Book and Cancel
   await expect(page.getByRole('button', { name: /^Book\b/ }).last()).toBeDisabled();
 });
 
-test('checking in takes one tap and a scan from launch, with one request', async ({ page, openApp, phone, server, adminApi, employeeApi }) => {
+test('checking in takes one tap and a scan from launch, with one request', async ({
+  page,
+  openApp,
+  phone,
+  server,
+  adminApi,
+  employeeApi,
+}) => {
   const [desk] = await listSampleDesks(adminApi);
   await bookDesks(employeeApi, [desk]);
   await server.freezeClock(TEN_MINUTES_BEFORE_START);
@@ -94,7 +130,12 @@ test('checking in takes one tap and a scan from launch, with one request', async
   expect(counts).toEqual({ taps: 1, requests: 1 });
 });
 
-test('a scanned desk is booked, shortened and released', async ({ page, openApp, phone, adminApi }) => {
+test('a scanned desk is booked, shortened and released', async ({
+  page,
+  openApp,
+  phone,
+  adminApi,
+}) => {
   const [desk] = await listSampleDesks(adminApi);
   await openApp(employee);
   await tapButton(page, 'Scan a desk');
@@ -114,7 +155,13 @@ test('a scanned desk is booked, shortened and released', async ({ page, openApp,
   await expect(page.getByText('No bookings yet — book a desk')).toBeVisible();
 });
 
-test('a desk of a team booking is transferred to a colleague', async ({ page, openApp, createApi, adminApi, employeeApi }) => {
+test('a desk of a team booking is transferred to a colleague', async ({
+  page,
+  openApp,
+  createApi,
+  adminApi,
+  employeeApi,
+}) => {
   const desks = await listSampleDesks(adminApi);
   const colleagueApi = await createApi(colleague);
   await colleagueApi('put', '/me/visibility', { body: { visibleToColleagues: true } });
@@ -129,5 +176,7 @@ test('a desk of a team booking is transferred to a colleague', async ({ page, op
   await tapButton(page, 'Hand over desk');
 
   await expect(page.getByText(`Handed over to ${colleague.name}`)).toBeVisible();
-  expect(await colleagueApi('get', '/bookings/mine')).toMatchObject({ items: [{ deskLabel: 'A-01' }] });
+  expect(await colleagueApi('get', '/bookings/mine')).toMatchObject({
+    items: [{ deskLabel: 'A-01' }],
+  });
 });

@@ -45,7 +45,10 @@ export function requireOwnBooking(state: FakeState, { path, requireUser }: FakeR
 }
 
 export function requireFloor(state: FakeState, floorId: string): Schema<'Floor'> {
-  return requireById(state.locations.flatMap(({ floors }) => floors), floorId);
+  return requireById(
+    state.locations.flatMap(({ floors }) => floors),
+    floorId,
+  );
 }
 
 export function getDeskPlacement(state: FakeState, desk: FakeDesk): DeskPlacement {

@@ -3,7 +3,15 @@ import { tapButton } from '../support/book-screen';
 import { bookDesks, listSampleDesks, openFirstBooking, openTab } from '../support/own-bookings';
 import { test } from '../support/screenshot-fixtures';
 
-test('check-in', async ({ page, openApp, phone, server, adminApi, employeeApi, captureScreenshot }) => {
+test('check-in', async ({
+  page,
+  openApp,
+  phone,
+  server,
+  adminApi,
+  employeeApi,
+  captureScreenshot,
+}) => {
   const [desk, otherDesk] = await listSampleDesks(adminApi);
   await bookDesks(employeeApi, [desk]);
   await server.freezeClock('2027-01-11T09:11:00Z');

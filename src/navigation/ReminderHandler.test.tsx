@@ -1,16 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeApi } from '../../dev/fake-api/fake-api';
-import { addBooking } from '../../test/builders';
 import { flushUpdates, pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/render-app';
-import { renderBookingDetail } from '../../test/render-booking-detail';
+import { renderBookingDetail, renderWithBooking } from '../../test/render-booking';
 import { DESK_CODES, scanCode } from '../../test/scanner-interactions';
-
-function renderWithBooking(options: Parameters<typeof renderApp>[0] = {}) {
-  const api = createFakeApi();
-  addBooking(api);
-  return renderApp({ api, ...options });
-}
 
 it('does not ask for permission while there is nothing to remind of', async () => {
   const { device } = await renderApp({ notificationPermission: 'undetermined' });
@@ -65,6 +57,17 @@ it('opens the scanner when a reminder is tapped', async () => {
   await flushUpdates();
 
   expect(screen.getByText('Scan the code on desk A-01')).toBeOnTheScreen();
+});
+
+it('opens a new scanner over the result of an earlier check-in', async () => {
+  const { device } = await renderBookingDetail('08:50');
+  await pressButton('Check in');
+  await scanCode(DESK_CODES['A-01']);
+
+  act(() => device.notificationTaps.emit());
+  await flushUpdates();
+
+  expect(screen.getByText('Scan the code on a desk')).toBeOnTheScreen();
 });
 
 it('opens the scanner when a reminder launched the app', async () => {

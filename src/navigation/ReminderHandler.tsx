@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { usePlatform } from '../platform/platform-context';
@@ -8,10 +9,12 @@ export function ReminderHandler(): null {
   const { notifications } = usePlatform();
   useReminderSync();
 
-  useEffect(
-    () => notifications.subscribeToTaps(() => navigationRef.navigate('DeskScan')),
-    [notifications],
-  );
+  useEffect(() => notifications.subscribeToTaps(openScanner), [notifications]);
 
   return null;
+}
+
+// `navigate` would reuse a scanner that still shows an earlier check-in.
+function openScanner(): void {
+  navigationRef.dispatch(StackActions.push('DeskScan'));
 }

@@ -65,7 +65,7 @@ export function createBookingLifecycleRoutes(state: FakeState): FakeRoute[] {
       }
       return Object.assign(booking, slot, computeCheckInWindow(state, slot));
     }),
-    defineRoute('post', '/bookings/{booking_id}/transfer', request => {
+    defineRoute('post', '/bookings/{booking_id}/transfer', (request): undefined => {
       const booking = requireOwnBooking(state, request);
       const { colleagueId } = request.body;
       if (listOverlappingBookings(state, booking).some(({ userId }) => userId === colleagueId)) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, pressControl } from '../../../test/interactions';
-import { renderBookingDetail } from '../../../test/render-booking-detail';
+import { renderBookingDetail } from '../../../test/render-booking';
 
 const MINUTE_MS = 60_000;
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../dev/fake-api/fake-api';
 import { addBooking } from '../../../test/builders';
 import { advanceTime, enterText, pressButton } from '../../../test/interactions';
-import { renderBookingDetail } from '../../../test/render-booking-detail';
+import { renderBookingDetail } from '../../../test/render-booking';
 
 async function renderTransfer() {
   const api = createFakeApi();

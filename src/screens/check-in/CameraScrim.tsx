@@ -6,7 +6,7 @@ import { darkColors } from '../../themes/colors';
 const GRADIENT_STOPS = [
   { offset: 0, stopOpacity: 0.8 },
   { offset: 0.25, stopOpacity: 0.6 },
-  { offset: 0.45, stopOpacity: 0.05 },
+  { offset: 0.38, stopOpacity: 0.05 },
   { offset: 1, stopOpacity: 0.6 },
 ];
 

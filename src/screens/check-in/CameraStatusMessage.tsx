@@ -35,7 +35,7 @@ export function CameraStatusMessage({
       action={
         status !== 'unavailable' && (
           <Button
-            variant="secondary"
+            variant={status === 'undetermined' ? 'primary' : 'secondary'}
             size="small"
             label={t(`checkIn.camera.${status}.action`)}
             onPress={status === 'denied' ? openSystemSettings : onStartCamera}

@@ -1,16 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createFakeApi, type FakeApi } from '../../../dev/fake-api/fake-api';
-import { addBooking } from '../../../test/builders';
+import type { FakeApi } from '../../../dev/fake-api/fake-api';
 import { advanceTime, enterText, pressButton } from '../../../test/interactions';
-import { renderApp } from '../../../test/render-app';
+import { renderWithBooking } from '../../../test/render-booking';
 import { DESK_CODES, getScanner, scanCode } from '../../../test/scanner-interactions';
 
 /** Maya has desk A-01 from 09:00, and it is 08:50 by default. */
-function renderScanner(options: Parameters<typeof renderApp>[0] = {}) {
-  const api = createFakeApi();
-  addBooking(api, { id: 'own' });
-  return renderApp({ api, now: '2027-03-01T08:50:00Z', route: { name: 'DeskScan' }, ...options });
+function renderScanner(options: Parameters<typeof renderWithBooking>[0] = {}) {
+  return renderWithBooking({
+    now: '2027-03-01T08:50:00Z',
+    route: { name: 'DeskScan' },
+    ...options,
+  });
 }
 
 function countCheckInRequests({ requests }: FakeApi) {

@@ -12,6 +12,7 @@ import { usePlatform } from '../../platform/platform-context';
 import { getErrorMessage } from '../../services/http/error-messages';
 import { showToast } from '../../services/toast/toast';
 import type { Schema } from '../../types/api';
+import { listAmenityLabels } from '../desk-selection/amenity-labels';
 
 interface FreeDeskOfferProps {
   qrToken: string;
@@ -32,7 +33,7 @@ export function FreeDeskOffer({
   const { formatTimeRange } = useTimeFormats();
   // One id for the offer, so that a second attempt after a lost reply finds the same booking.
   const [groupId] = useState(usePlatform().createUuid);
-  const amenityNames = offer.desk.amenities.map(amenity => t(`floorPlan.amenities.${amenity}`));
+  const amenityLabels = listAmenityLabels(offer.desk.amenities);
 
   function handleRefusal(error: Error): void {
     showToast('error', getErrorMessage(error));
@@ -46,7 +47,7 @@ export function FreeDeskOffer({
           icon={Clock}
           title={t('checkIn.offer.today', { timeRange: formatTimeRange(offer) })}
         />
-        {amenityNames.length > 0 && <ListRow icon={Monitor} title={amenityNames.join(' · ')} />}
+        {amenityLabels.length > 0 && <ListRow icon={Monitor} title={amenityLabels.join(' · ')} />}
       </ListGroup>
       <Button
         label={t('checkIn.offer.book')}

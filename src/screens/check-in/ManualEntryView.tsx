@@ -35,6 +35,7 @@ export function ManualEntryView({
     defaultValues: { qrToken: '' },
     resolver: joiResolver(deskCodeSchema),
   });
+  const needsPermission = cameraStatus === 'undetermined' || cameraStatus === 'denied';
 
   const submitForm = handleSubmit(({ qrToken }) => {
     Keyboard.dismiss();
@@ -49,6 +50,7 @@ export function ManualEntryView({
           <>
             <ScanNotice scan={scan} />
             <Button
+              variant={cameraStatus === 'undetermined' ? 'secondary' : 'primary'}
               label={t('checkIn.action')}
               isDisabled={!isOnline}
               isLoading={scan.isPending}
@@ -64,11 +66,8 @@ export function ManualEntryView({
           control={control}
           name="qrToken"
           icon={KeyboardIcon}
-          label={t(
-            cameraStatus === 'granted'
-              ? 'checkIn.deskCode.label'
-              : 'checkIn.deskCode.alternativeLabel',
-          )}
+          label={t(`checkIn.deskCode.${needsPermission ? 'alternativeLabel' : 'label'}`)}
+          placeholder={t('checkIn.deskCode.placeholder')}
           hint={t('checkIn.deskCode.hint')}
           autoCapitalize="characters"
           autoComplete="off"

@@ -4,7 +4,7 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '../../themes/dimensions';
 import { createThemedStyles, useColors } from '../../themes/theme';
 
-const SIZE_TO_WINDOW_HEIGHT_RATIO = 0.33;
+const WINDOW_HEIGHT_FRACTION = 0.33;
 
 interface ScanFrameProps {
   isPending: boolean;
@@ -15,7 +15,7 @@ export function ScanFrame({ isPending, isRefused }: ScanFrameProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const size = useWindowDimensions().height * SIZE_TO_WINDOW_HEIGHT_RATIO;
+  const size = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
 
   return (
     <View

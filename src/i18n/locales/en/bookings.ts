@@ -39,7 +39,7 @@ export const bookings = {
     notYetOpen: 'Check in between {{opening}} and {{deadline}} to keep this desk.',
     open: 'Check in by {{deadline}} or this desk is released.',
     missed: 'Check-in closed at {{deadline}}, so this desk was released.',
-    checkedIn: 'You’re checked in. This desk is yours until {{end}}.',
+    checkedIn: 'This desk is yours until {{end}}.',
     checkedInAt: 'Checked in at {{time}}',
     releasedAt: 'Released at {{time}}',
   },

@@ -17,7 +17,7 @@ export const checkIn = {
   camera: {
     granted: {
       title: 'Code won’t scan?',
-      description: 'Typing it checks you in just the same.',
+      description: 'Typing it works just as well.',
       action: 'Use the camera',
     },
     undetermined: {
@@ -32,12 +32,13 @@ export const checkIn = {
     },
     unavailable: {
       title: 'No camera available',
-      description: 'You can still check in with the code on the desk.',
+      description: 'You can still check in by typing.',
     },
   },
   deskCode: {
     label: 'Desk code',
     alternativeLabel: 'Or type the desk code',
+    placeholder: 'XXXX XXXX XXXX XXXX',
     hint: 'It’s printed under the QR code on the desk.',
     invalidLength: 'A desk code has 16 letters and digits.',
   },
@@ -45,7 +46,7 @@ export const checkIn = {
     wrongDesk: 'Yours is {{label}}.',
     checkInTooEarly: 'It opens at {{opening}} for desk {{label}}.',
     checkInTooLate: 'Desk {{label}} was released at {{deadline}}.',
-    unknownDeskCode: 'Use the Pindesk sticker on the desk.',
+    unknownDeskCode: 'Use the desk’s Pindesk sticker.',
     wrongDeskLink: 'Show it on the plan',
     checkInTooEarlyLink: 'View booking',
     showOffer: 'See if it’s free now',
@@ -57,7 +58,7 @@ export const checkIn = {
     takenTitle: 'Desk {{label}} is taken',
     unavailableTitle: 'You can’t book desk {{label}} now',
     nearestTitle: '{{label}} is the nearest free desk',
-    nearestHint: 'Scan its code to book it until {{end}}.',
+    nearestHint: 'Scan it to book it until {{end}}.',
     scanNearest: 'Scan desk {{label}}',
     floorFull: 'No other desk on this floor is free right now.',
   },

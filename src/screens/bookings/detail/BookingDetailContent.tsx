@@ -47,8 +47,8 @@ export function BookingDetailContent({ booking }: BookingDetailContentProps): Re
       <BookingNotice booking={booking} phase={phase} />
       {isActive && (
         <View style={styles.changes}>
-<RescheduleButton booking={booking} now={now} style={styles.changeButton} />
-<TransferButton booking={booking} style={styles.changeButton} />
+          <RescheduleButton booking={booking} now={now} style={styles.changeButton} />
+          <TransferButton booking={booking} style={styles.changeButton} />
         </View>
       )}
     </ScrollContent>

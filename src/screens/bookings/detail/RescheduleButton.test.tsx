@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addBooking } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
-import { renderBookingDetail } from '../../../../test/render-booking-detail';
+import { renderBookingDetail } from '../../../../test/render-booking';
 
 it('moves the start and its check-in window for someone running late', async () => {
   await renderBookingDetail('09:20', { start: '09:00' });
@@ -29,5 +29,7 @@ it('reports an extension that overlaps the desk’s next booking', async () => {
   await pressControl('radio', 'Until 17:30');
   await pressButton('Change to 09:00–17:30');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Someone else has this desk for part of that time.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Someone else has this desk for part of that time.',
+  );
 });

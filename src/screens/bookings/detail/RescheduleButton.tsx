@@ -30,7 +30,8 @@ export function RescheduleButton({ booking, now, style }: RescheduleButtonProps)
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const isCheckedIn = booking.status === 'checkedIn';
-  const earliestStart = booking.date === now.date ? getEarliestStartToday(settings, now.time) : settings.openTime;
+  const earliestStart =
+    booking.date === now.date ? getEarliestStartToday(settings, now.time) : settings.openTime;
 
   function closeSheet(): void {
     setIsSheetOpen(false);
@@ -41,7 +42,10 @@ export function RescheduleButton({ booking, now, style }: RescheduleButtonProps)
     rescheduleBooking.mutate(timeRange, {
       onSuccess() {
         closeSheet();
-        showToast('success', t('bookings.reschedule.success', { timeRange: formatTimeRange(timeRange) }));
+        showToast(
+          'success',
+          t('bookings.reschedule.success', { timeRange: formatTimeRange(timeRange) }),
+        );
       },
       onRefusal(error) {
         const isDeskTaken = error.code === 'deskAlreadyBooked';
@@ -52,7 +56,15 @@ export function RescheduleButton({ booking, now, style }: RescheduleButtonProps)
 
   return (
     <>
-      <Button variant="secondary" size="small" icon={Clock} label={t('bookings.reschedule.action')} isDisabled={!isOnline} onPress={() => setIsSheetOpen(true)} style={style} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon={Clock}
+        label={t('bookings.reschedule.action')}
+        isDisabled={!isOnline}
+        onPress={() => setIsSheetOpen(true)}
+        style={style}
+      />
       <TimeWindowSheet
         isOpen={isSheetOpen}
         title={t('bookings.reschedule.action')}

@@ -17,3 +17,10 @@ export async function renderBookingDetail(
   });
   return { ...app, booking };
 }
+
+/** Starts the app with Maya's booking `own`: desk A-01, today 09:00–17:00. */
+export function renderWithBooking(options: Parameters<typeof renderApp>[0] = {}) {
+  const api = createFakeApi();
+  addBooking(api, { id: 'own' });
+  return renderApp({ api, ...options });
+}
