@@ -3,8 +3,8 @@ import { admin, employee } from '../support/accounts';
 import { openAdminScreen, openClosures } from '../support/admin-navigation';
 import { test } from '../support/screenshot-fixtures';
 
-const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondeley';
-const LONG_EMAIL = 'alexandria.featherstonehaugh-cholmondeley@example.com';
+const LONG_NAME = 'Abigail Featherstonehaugh-Cholmondeley';
+const LONG_EMAIL = 'abigail.featherstonehaugh-cholmondeley@example.com';
 
 const FAILED_EMAILS = [
   {

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import select
 
+from pindesk.models.weekday_change import WeekdayChange
 from tests.bookings.api import get_error, list_own_bookings, post_bookings
 from tests.concurrency import run_concurrently
 
@@ -100,6 +102,12 @@ def test_domains_are_normalized_and_deduplicated(patch_settings):
 
 def test_weekdays_are_sorted_and_deduplicated(patch_settings):
     assert patch_settings(bookableWeekdays=[5, 1, 5]).json()["bookableWeekdays"] == [1, 5]
+
+
+def test_previous_weekdays_are_kept_for_past_reports(database, patch_settings):
+    patch_settings(bookableWeekdays=[1])
+
+    assert database.scalar(select(WeekdayChange.previous_weekdays)) == [1, 2, 3, 4, 5]
 
 
 def test_null_turns_retention_off(update_settings, patch_settings):

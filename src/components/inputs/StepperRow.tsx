@@ -12,9 +12,10 @@ import { ListRow } from '../lists/ListRow';
 import { Typography } from '../typography/Typography';
 
 const CIRCLE_SIZE = 32;
-const VALUE_MIN_WIDTH = 60;
+const CIRCLE_INSET = (sizes.touchTarget - CIRCLE_SIZE) / 2;
+const VALUE_MIN_WIDTH = 64;
 
-export interface StepperRowProps {
+interface StepperRowProps {
   title: string;
   value: number;
   /** The values to step through, ascending. `value` need not be one of them. */
@@ -70,8 +71,6 @@ export function StepperRow({
     />
   );
 }
-
-const CIRCLE_INSET = (sizes.touchTarget - CIRCLE_SIZE) / 2;
 
 const useStyles = createThemedStyles(colors => ({
   stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -CIRCLE_INSET },

@@ -28,6 +28,8 @@ export function PagedList<Item extends { id: string }>({
   const colors = useColors();
   const paddingBottom = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = query.data?.pages.flatMap(page => page.items) ?? [];
+  const fallback = query.data ? emptyState : <QueryFallback query={query} />;
 
   async function refreshPages(): Promise<void> {
     setIsRefreshing(true);
@@ -41,14 +43,17 @@ export function PagedList<Item extends { id: string }>({
     }
   }
 
+  if (items.length === 0 && !header) {
+    return fallback;
+  }
   return (
     <FlashList
-      data={query.data?.pages.flatMap(page => page.items) ?? []}
+      data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+      ListEmptyComponent={fallback}
       ListFooterComponent={
         query.hasNextPage ? (
           <Button

@@ -5,10 +5,17 @@ const settings = {
   saved: 'Settings saved',
   invalid: 'Check the settings marked in red.',
   minuteCount: '{{count}} min',
-  hours: {
-    title: 'Booking hours',
+  fields: {
     openTime: 'Opens',
     closeTime: 'Closes',
+    horizonDays: 'Book ahead',
+    maxDesksPerBooking: 'Desks per booking',
+    minBookingMinutes: 'Shortest booking',
+    checkInBeforeMin: 'Before the start',
+    checkInAfterMin: 'After the start',
+  },
+  hours: {
+    title: 'Booking hours',
     weekdays: 'Bookable days',
     weekdayRequired: 'Choose at least one day.',
   },
@@ -19,15 +26,10 @@ const settings = {
   },
   limits: {
     title: 'Limits',
-    horizonDays: 'Book ahead',
-    maxDesksPerBooking: 'Desks per booking',
-    minBookingMinutes: 'Shortest booking',
     hint: 'Hours, days and limits apply to new bookings only.',
   },
   checkIn: {
     title: 'Check-in window',
-    before: 'Before the start',
-    after: 'After the start',
     hint: 'A desk is freed if nobody has checked in by then.',
   },
   domains: {

@@ -37,36 +37,35 @@ export function ClosureList({ location }: ClosureListProps): ReactElement {
     />
   );
 
-  if (closures.length === 0 && closureToRemove === null) {
-    return (
-      <EmptyState
-        icon={CalendarOff}
-        title={t('adminOffice.closures.emptyTitle')}
-        description={t('adminOffice.closures.emptyDescription', { location: location.name })}
-        action={addButton}
-      />
-    );
-  }
   return (
-    <ScrollContent footer={addButton}>
-      <View>
-        <SectionHeader title={location.name} />
-        <View style={styles.cards}>
-          {closures.map(closure => (
-            <ClosureCard
-              key={closure.startDate}
-              closure={closure}
-              onRemove={() => setClosureToRemove(closure)}
-            />
-          ))}
-        </View>
-      </View>
+    <>
+      {closures.length === 0 ? (
+        <EmptyState
+          icon={CalendarOff}
+          title={t('adminOffice.closures.emptyTitle')}
+          description={t('adminOffice.closures.emptyDescription', { location: location.name })}
+          action={addButton}
+        />
+      ) : (
+        <ScrollContent footer={addButton}>
+          <View style={styles.cards}>
+            <SectionHeader title={location.name} />
+            {closures.map(closure => (
+              <ClosureCard
+                key={closure.startDate}
+                closure={closure}
+                onRemove={() => setClosureToRemove(closure)}
+              />
+            ))}
+          </View>
+        </ScrollContent>
+      )}
       <ClosureRemovalDialog
         locationId={location.id}
         closure={closureToRemove}
         onClose={() => setClosureToRemove(null)}
       />
-    </ScrollContent>
+    </>
   );
 }
 

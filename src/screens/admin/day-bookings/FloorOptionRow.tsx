@@ -1,8 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { sizes } from '../../../themes/dimensions';
+import { useColors } from '../../../themes/theme';
 import type { SelectOption } from '../../../types/select-option';
 
 interface FloorOptionRowProps {
@@ -17,6 +20,7 @@ export function FloorOptionRow({
   onChange,
 }: FloorOptionRowProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -26,7 +30,7 @@ export function FloorOptionRow({
         title={selectedFloor.label}
         titleVariant="bodyStrong"
         subtitle={selectedFloor.description}
-        hasChevron
+        trailing={<ChevronDown size={sizes.icon} color={colors.textMuted} />}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { NumberSettingRow } from './NumberSettingRow';
 import { SettingsSection } from './SettingsSection';
-import { formatMinutes } from './setting-steps';
 import type { SettingsControl } from './useSettingsForm';
 
 export function CheckInSection({ control }: { control: SettingsControl }): ReactElement {
@@ -15,18 +14,8 @@ export function CheckInSection({ control }: { control: SettingsControl }): React
       hint={t('adminOffice.settings.checkIn.hint')}
     >
       <ListGroup>
-        <NumberSettingRow
-          control={control}
-          name="checkInBeforeMin"
-          title={t('adminOffice.settings.checkIn.before')}
-          formatValue={formatMinutes}
-        />
-        <NumberSettingRow
-          control={control}
-          name="checkInAfterMin"
-          title={t('adminOffice.settings.checkIn.after')}
-          formatValue={formatMinutes}
-        />
+        <NumberSettingRow control={control} name="checkInBeforeMin" />
+        <NumberSettingRow control={control} name="checkInAfterMin" />
       </ListGroup>
     </SettingsSection>
   );

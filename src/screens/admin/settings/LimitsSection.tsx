@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { NumberSettingRow } from './NumberSettingRow';
 import { SettingsSection } from './SettingsSection';
-import { formatDays, formatMinutes } from './setting-steps';
 import type { SettingsControl } from './useSettingsForm';
 
 export function LimitsSection({ control }: { control: SettingsControl }): ReactElement {
@@ -18,24 +17,9 @@ export function LimitsSection({ control }: { control: SettingsControl }): ReactE
       errorMessage={errors.minBookingMinutes?.message}
     >
       <ListGroup>
-        <NumberSettingRow
-          control={control}
-          name="horizonDays"
-          title={t('adminOffice.settings.limits.horizonDays')}
-          formatValue={formatDays}
-        />
-        <NumberSettingRow
-          control={control}
-          name="maxDesksPerBooking"
-          title={t('adminOffice.settings.limits.maxDesksPerBooking')}
-          formatValue={String}
-        />
-        <NumberSettingRow
-          control={control}
-          name="minBookingMinutes"
-          title={t('adminOffice.settings.limits.minBookingMinutes')}
-          formatValue={formatMinutes}
-        />
+        <NumberSettingRow control={control} name="horizonDays" />
+        <NumberSettingRow control={control} name="maxDesksPerBooking" />
+        <NumberSettingRow control={control} name="minBookingMinutes" />
       </ListGroup>
     </SettingsSection>
   );

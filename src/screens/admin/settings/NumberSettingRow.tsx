@@ -1,26 +1,33 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StepperRow, type StepperRowProps } from '../../../components/inputs/StepperRow';
-import { SETTING_STEPS } from './setting-steps';
+import { useTranslation } from 'react-i18next';
+import { StepperRow } from '../../../components/inputs/StepperRow';
+import { formatDays, formatMinutes, SETTING_STEPS } from './setting-steps';
 import type { SettingsControl } from './useSettingsForm';
 
-interface NumberSettingRowProps extends Pick<StepperRowProps, 'title' | 'formatValue'> {
+const VALUE_FORMATTERS = {
+  horizonDays: formatDays,
+  maxDesksPerBooking: String,
+  minBookingMinutes: formatMinutes,
+  checkInBeforeMin: formatMinutes,
+  checkInAfterMin: formatMinutes,
+};
+
+interface NumberSettingRowProps {
   control: SettingsControl;
-  name: Exclude<keyof typeof SETTING_STEPS, 'retentionDays'>;
+  name: keyof typeof VALUE_FORMATTERS;
 }
 
-export function NumberSettingRow({
-  control,
-  name,
-  ...rowProps
-}: NumberSettingRowProps): ReactElement {
+export function NumberSettingRow({ control, name }: NumberSettingRowProps): ReactElement {
+  const { t } = useTranslation();
   const { field } = useController({ control, name });
 
   return (
     <StepperRow
-      {...rowProps}
+      title={t(`adminOffice.settings.fields.${name}`)}
       steps={SETTING_STEPS[name]}
       value={field.value}
+      formatValue={VALUE_FORMATTERS[name]}
       onChange={field.onChange}
     />
   );

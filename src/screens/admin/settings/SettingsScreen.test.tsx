@@ -94,7 +94,7 @@ it('warns that bookings keep their clock times in a new time zone', async () => 
   await renderSettings();
   await pressButton('Time zone');
   await enterText('Search cities and regions', 'new york');
-  await pressControl('radio', 'America/New York');
+  await pressControl('radio', 'New York');
 
   await pressButton('Save');
 

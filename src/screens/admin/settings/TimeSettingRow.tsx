@@ -21,7 +21,7 @@ export function TimeSettingRow({ control, name }: TimeSettingRowProps): ReactEle
 
   return (
     <DateTimeRow
-      title={t(`adminOffice.settings.hours.${name}`)}
+      title={t(`adminOffice.settings.fields.${name}`)}
       mode="time"
       value={field.value}
       formattedValue={formatTime(field.value)}

@@ -31,13 +31,15 @@ export function TimezoneList({ value, onChange }: TimezoneListProps): ReactEleme
 
   function renderTimezone(timezone: string): ReactElement {
     const isSelected = timezone === value;
+    const nameParts = formatTimezone(timezone).split('/');
     const localTime = formatTime(convertToWallClock(timestampMs, timezone).time);
     return (
       <Touchable role="radio" aria-checked={isSelected} onPress={() => onChange(timezone)}>
         <ListRow
-          title={formatTimezone(timezone)}
+          title={nameParts.at(-1) ?? timezone}
           titleVariant={isSelected ? 'bodyStrong' : 'body'}
-          subtitle={`${localTime} · ${formatUtcOffset(timezone, timestampMs)}`}
+          subtitle={`${nameParts[0]} · ${formatUtcOffset(timezone, timestampMs)}`}
+          value={localTime}
           trailing={isSelected && <CircleCheck size={sizes.iconLarge} color={colors.primaryText} />}
         />
       </Touchable>
