@@ -2,7 +2,6 @@ import { createContext, useEffect, useEffectEvent, useState } from 'react';
 import { t } from '../i18n/i18n';
 import { usePlatform } from '../platform/platform-context';
 import { getErrorMessage } from '../services/http/error-messages';
-import type { ApiError } from '../services/http/http-errors';
 import { showToast, type ToastType } from '../services/toast/toast';
 import { useVerifyEmail } from './useRegistration';
 

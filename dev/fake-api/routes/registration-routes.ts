@@ -21,10 +21,10 @@ function updatePendingUser(user: FakeUser, changes: Partial<FakeUser>): FakeUser
 function requireAvailableEmail(state: FakeState, typedEmail: string): string {
   const email = typedEmail.toLowerCase();
   if (!email.endsWith('@example.com')) {
-    refuseRequest(422, 'domainNotAllowed');
+    refuseRequest(422, 'domainNotAllowed', { fields: { email: 'domainNotAllowed' } });
   }
   if (state.users.some(user => user.email === email && user.emailVerified)) {
-    refuseRequest(409, 'emailTaken');
+    refuseRequest(409, 'emailTaken', { fields: { email: 'emailTaken' } });
   }
   return email;
 }

@@ -22,10 +22,11 @@ def test_only_the_current_session_survives(employee_client, create_client, emplo
     assert other_client.get("/me").status_code == 401
 
 
-def test_wrong_current_password_is_a_422(employee_client):
+def test_wrong_current_password_is_a_422_at_its_field(employee_client):
     response = put_password(employee_client, current_password="wrong-password-1")
 
-    assert get_error(response) == (422, "wrongPassword")
+    assert response.status_code == 422
+    assert response.json()["fields"] == {"currentPassword": "wrongPassword"}
 
 
 def test_wrong_current_passwords_are_rate_limited(employee_client):

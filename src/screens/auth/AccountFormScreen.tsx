@@ -1,21 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { Typography } from '../../components/typography/Typography';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useClientState } from '../../redux/store';
-import { spacing } from '../../themes/dimensions';
 import { FormActions } from './FormActions';
+import { ScreenIntro } from './ScreenIntro';
 import type { FormSubmission } from './useAccountForm';
 
 interface AccountFormScreenProps {
   form: FormSubmission;
   title: string;
+  icon: LucideIcon;
+  heading: string;
   description: string;
   submitLabel: string;
-  submitVariant?: 'primary' | 'danger';
+  isDestructive?: boolean;
   children: ReactNode;
 }
 
@@ -23,9 +24,11 @@ interface AccountFormScreenProps {
 export function AccountFormScreen({
   form,
   title,
+  icon,
+  heading,
   description,
   submitLabel,
-  submitVariant,
+  isDestructive = false,
   children,
 }: AccountFormScreenProps): ReactElement {
   const isOnline = useIsOnline();
@@ -40,20 +43,19 @@ export function AccountFormScreen({
           <FormActions
             form={form}
             label={submitLabel}
-            variant={submitVariant}
+            variant={isDestructive ? 'danger' : 'primary'}
             isDisabled={hasSession && !isOnline}
           />
         }
       >
-        <Typography color="textMuted" style={styles.description}>
-          {description}
-        </Typography>
+        <ScreenIntro
+          icon={icon}
+          tone={isDestructive ? 'danger' : 'success'}
+          title={heading}
+          description={description}
+        />
         {children}
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { marginTop: spacing.sm },
-});

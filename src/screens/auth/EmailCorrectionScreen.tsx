@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/inputs/FormTextField';
@@ -17,7 +18,6 @@ export function EmailCorrectionScreen(): ReactElement {
     schema: emailRequestSchema,
     defaultValues: { email },
     mutation: useReplacePendingEmail(),
-    fieldsByErrorCode: { domainNotAllowed: 'email', emailTaken: 'email' },
     onSuccess: () => navigation.goBack(),
   });
 
@@ -25,6 +25,8 @@ export function EmailCorrectionScreen(): ReactElement {
     <AccountFormScreen
       form={form}
       title={t('account.emailCorrection.title')}
+      icon={AtSign}
+      heading={t('account.emailCorrection.heading')}
       description={t('account.emailCorrection.description')}
       submitLabel={t('account.emailCorrection.submit')}
     >

@@ -15,7 +15,7 @@ import { useResendVerificationEmail } from '../../hooks/useRegistration';
 import type { VerificationStatus } from '../../services/auth/registration-api';
 import { showToast } from '../../services/toast/toast';
 import { ResendButton } from './ResendButton';
-import { StepMessage } from './StepMessage';
+import { ScreenIntro } from './ScreenIntro';
 import { showRefusalToast } from './refusal-messages';
 
 interface EmailVerificationContentProps {
@@ -53,7 +53,7 @@ export function EmailVerificationContent({ status }: EmailVerificationContentPro
 
   return (
     <ScrollContent footer={footer}>
-      <StepMessage
+      <ScreenIntro
         icon={MailCheck}
         title={t('account.checkInbox')}
         description={t('account.emailVerification.description')}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/inputs/FormTextField';
@@ -25,6 +26,8 @@ export function MobileCorrectionScreen(): ReactElement {
     <AccountFormScreen
       form={form}
       title={t('account.mobileCorrection.title')}
+      icon={MessageSquareText}
+      heading={t('account.mobileCorrection.heading')}
       description={t('account.mobileCorrection.description')}
       submitLabel={t('account.mobileCorrection.submit')}
     >

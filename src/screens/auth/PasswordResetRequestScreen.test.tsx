@@ -16,7 +16,7 @@ it.each(['maya.rao@example.com', 'nobody@example.com'])(
     await requestResetLink(email);
 
     expect(
-      screen.getByText(`If it has an account, we’ve sent a link to ${email}`),
+      screen.getByText(`If this email has an account, we’ve sent it a reset link: ${email}`),
     ).toBeOnTheScreen();
   },
 );

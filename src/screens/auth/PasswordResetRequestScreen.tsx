@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/inputs/FormTextField';
@@ -24,6 +25,8 @@ export function PasswordResetRequestScreen({
     <AccountFormScreen
       form={form}
       title={t('account.passwordReset.title')}
+      icon={KeyRound}
+      heading={t('account.passwordReset.heading')}
       description={t('account.passwordReset.description')}
       submitLabel={t('account.passwordReset.submit')}
     >

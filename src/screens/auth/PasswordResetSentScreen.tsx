@@ -14,7 +14,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useRequestPasswordReset } from '../../hooks/useAccount';
 import { showToast } from '../../services/toast/toast';
 import { ResendButton } from './ResendButton';
-import { StepMessage } from './StepMessage';
+import { ScreenIntro } from './ScreenIntro';
 import { showRefusalToast } from './refusal-messages';
 
 const RESEND_INTERVAL_MS = 60_000;
@@ -56,7 +56,7 @@ export function PasswordResetSentScreen({
     <Screen hasOfflineBanner={false}>
       <ScreenHeader title={t('account.passwordReset.title')} />
       <ScrollContent footer={footer}>
-        <StepMessage
+        <ScreenIntro
           icon={MailCheck}
           title={t('account.checkInbox')}
           description={t('account.passwordReset.sentDescription')}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText } from '../../../test/interactions';
+import { enterText, pressButton } from '../../../test/interactions';
 import { submitRegistration } from '../../../test/registration';
 import { renderApp } from '../../../test/render-app';
 
@@ -13,6 +13,23 @@ it('keeps the typed values after a refusal', async () => {
   await submitRegistration({ email: 'ann@example.net' });
 
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ann Weber');
+});
+
+it('clears the refusal once the email is edited', async () => {
+  await submitRegistration({ email: 'ann@example.net' });
+
+  await enterText('Work email', 'ann@example.com');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('asks before discarding typed text', async () => {
+  await renderApp({ userId: null, route: { name: 'Registration' } });
+  await enterText('Full name', 'Ann Weber');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
 });
 
 it('points the owner of an existing account to Sign in', async () => {

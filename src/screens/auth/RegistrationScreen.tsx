@@ -6,6 +6,7 @@ import { FormTextField } from '../../components/inputs/FormTextField';
 import { NEW_PASSWORD_INPUT } from '../../components/inputs/input-presets';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { DiscardChangesDialog } from '../../components/sheets/DiscardChangesDialog';
 import { Typography } from '../../components/typography/Typography';
 import { useRegisterUser } from '../../hooks/useRegistration';
 import { spacing } from '../../themes/dimensions';
@@ -22,7 +23,6 @@ export function RegistrationScreen(): ReactElement {
     schema: registrationSchema,
     defaultValues: { name: '', email: '', mobile: '', password: '' },
     mutation: useRegisterUser(),
-    fieldsByErrorCode: { domainNotAllowed: 'email', emailTaken: 'email' },
   });
   const password = useWatch({ control: form.control, name: 'password' });
 
@@ -64,6 +64,7 @@ export function RegistrationScreen(): ReactElement {
         />
         <PasswordHints password={password} />
       </ScrollContent>
+      <DiscardChangesDialog hasChanges={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -12,8 +12,8 @@ import type { VerificationStatus } from '../../services/auth/registration-api';
 import { showToast } from '../../services/toast/toast';
 import { formatMobileNumber } from '../../utils/mobile-numbers';
 import { ResendButton } from './ResendButton';
+import { ScreenIntro } from './ScreenIntro';
 import { SmsCodeEntry } from './SmsCodeEntry';
-import { StepMessage } from './StepMessage';
 import { showRefusalToast } from './refusal-messages';
 
 interface SmsCodeContentProps {
@@ -35,7 +35,7 @@ export function SmsCodeContent({ status }: SmsCodeContentProps): ReactElement {
   return (
     <ScrollContent>
       {status.otpState === 'notSent' ? (
-        <StepMessage
+        <ScreenIntro
           icon={MessageSquareWarning}
           tone="warning"
           title={t('account.smsCode.notSentTitle')}
@@ -43,7 +43,7 @@ export function SmsCodeContent({ status }: SmsCodeContentProps): ReactElement {
         />
       ) : (
         <>
-          <StepMessage
+          <ScreenIntro
             icon={Smartphone}
             title={t('account.smsCode.title')}
             description={t('account.smsCode.description', { mobile })}

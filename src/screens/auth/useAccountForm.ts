@@ -9,21 +9,19 @@ import {
 } from 'react-hook-form';
 import type { ApiMutation } from '../../hooks/useApiMutation';
 import type { ApiError } from '../../services/http/http-errors';
-import type { Schema } from '../../types/api';
 import { getRefusalMessage } from './refusal-messages';
 
 interface AccountFormOptions<Values extends FieldValues> {
   schema: ObjectSchema<Values>;
   defaultValues: DefaultValues<Values>;
   mutation: ApiMutation<unknown, Values>;
-  /** The field at which each refusal appears. Any other refusal becomes `refusalMessage`. */
-  fieldsByErrorCode?: Partial<Record<Schema<'ErrorCode'>, Path<Values>>>;
   onSuccess?(values: Values): void;
 }
 
 export interface FormSubmission {
   submitForm(): void;
   isPending: boolean;
+  /** A refusal by the server that belongs to no field. */
   refusalMessage: string | undefined;
 }
 
@@ -32,13 +30,16 @@ export function useAccountForm<Values extends FieldValues>({
   schema,
   defaultValues,
   mutation,
-  fieldsByErrorCode,
   onSuccess,
 }: AccountFormOptions<Values>): UseFormReturn<Values> & FormSubmission {
   const form = useForm<Values>({ defaultValues, resolver: joiResolver(schema) });
 
+  function isFormField(name: string): name is Path<Values> {
+    return name in defaultValues;
+  }
+
   function showRefusal(error: ApiError): void {
-    const field = fieldsByErrorCode?.[error.code] ?? 'root';
+    const field = Object.keys(error.body.fields ?? {}).find(isFormField) ?? 'root';
     form.setError(field, { message: getRefusalMessage(error) }, { shouldFocus: true });
   }
 

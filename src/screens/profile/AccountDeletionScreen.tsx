@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,6 @@ export function AccountDeletionScreen(): ReactElement {
     schema: accountDeletionSchema,
     defaultValues: { password: '' },
     mutation: useDeleteAccount(),
-    fieldsByErrorCode: { wrongPassword: 'password' },
     onSuccess: () => showToast('success', t('profile.deletion.success')),
   });
 
@@ -27,9 +27,11 @@ export function AccountDeletionScreen(): ReactElement {
     <AccountFormScreen
       form={form}
       title={t('profile.deletion.title')}
+      icon={Trash}
+      heading={t('profile.deletion.heading')}
       description={t('profile.deletion.description')}
       submitLabel={t('profile.deletion.submit')}
-      submitVariant="danger"
+      isDestructive
     >
       <ListGroup>
         <ListRow icon={UserRoundX} title={t('profile.deletion.personalData')} />

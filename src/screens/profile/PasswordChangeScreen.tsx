@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,6 @@ export function PasswordChangeScreen(): ReactElement {
     schema: passwordUpdateSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     mutation: useUpdatePassword(),
-    fieldsByErrorCode: { wrongPassword: 'currentPassword' },
     onSuccess() {
       showToast('success', t('profile.passwordChange.success'));
       navigation.goBack();
@@ -30,6 +30,8 @@ export function PasswordChangeScreen(): ReactElement {
     <AccountFormScreen
       form={form}
       title={t('profile.passwordChange.title')}
+      icon={KeyRound}
+      heading={t('profile.passwordChange.heading')}
       description={t('profile.passwordChange.description')}
       submitLabel={t('profile.passwordChange.submit')}
     >

@@ -15,7 +15,9 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePlatform } from '../../platform/platform-context';
 import { formatMobileNumber } from '../../utils/mobile-numbers';
 import { AppearanceRow } from './AppearanceRow';
+import { ColleagueVisibilityRow } from './ColleagueVisibilityRow';
 import { ProfileHeader } from './ProfileHeader';
+import { RemindersRow } from './RemindersRow';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen(): ReactElement {
@@ -35,6 +37,8 @@ export function ProfileScreen(): ReactElement {
         </ListGroup>
         <ListGroup>
           <AppearanceRow />
+          <RemindersRow />
+          <ColleagueVisibilityRow />
         </ListGroup>
         <ListGroup>
           <ListRow

@@ -71,7 +71,9 @@ async def update_password(
     # Return the connection to the pool while the password is hashed.
     await session.commit()
     password_hash = await hash_password(new_password)
-    await confirm_password(session, user=user, password=current_password, now=now)
+    await confirm_password(
+        session, user=user, password=current_password, field="currentPassword", now=now
+    )
     user.password_hash = password_hash
     await delete_user_sessions(
         session, user_id=user.id, except_session_id=authentication.session_id

@@ -50,9 +50,14 @@ async def authenticate_credentials(
 
 
 async def confirm_password(
-    session: AsyncSession, *, user: User, password: str, now: datetime
+    session: AsyncSession, *, user: User, password: str, field: str = "password", now: datetime
 ) -> None:
-    """Lock `user` if `password` is theirs. Commits the session, so call it before any write."""
-    match = await find_user_by_credentials(session, email=user.email, password=password, now=now)
-    if match is not user:
-        raise WrongPasswordError(f"password does not match user_id={user.id}")
+    """Lock `user` if `password` is theirs, or report it as wrong at the request's `field`.
+
+    Commits the session, so call it before any write.
+    """
+    owner = await find_user_by_credentials(session, email=user.email, password=password, now=now)
+    if owner is None or owner.id != user.id:
+        raise WrongPasswordError(
+            f"{field} does not match user_id={user.id}", fields={field: WrongPasswordError.code}
+        )

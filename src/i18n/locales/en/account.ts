@@ -34,7 +34,7 @@ export const account = {
     title: 'Enter the 6-digit code',
     description: 'We sent it to {{mobile}}.\nIt works for 5 minutes.',
     notSentTitle: 'We couldn’t send your code',
-    notSentDescription: 'Check that {{mobile}} is right, then try again.',
+    notSentDescription: 'Check that {{mobile}} is right,\nthen try again.',
     inputLabel: '6-digit code',
     checking: 'Checking your code',
     wrongCode_one: 'That code isn’t right. {{count}} attempt left.',
@@ -43,6 +43,7 @@ export const account = {
   },
   mobileCorrection: {
     title: 'Change number',
+    heading: 'Where should we text you?',
     description: 'Any code we sent before will stop working.',
     submit: 'Send code',
   },
@@ -56,6 +57,7 @@ export const account = {
   emailCorrection: {
     open: 'Use a different email',
     title: 'Change email',
+    heading: 'Where should we email you?',
     description: 'We’ll send a new link. Any link we sent before will stop working.',
     submit: 'Send link',
   },
@@ -65,9 +67,10 @@ export const account = {
   },
   passwordReset: {
     title: 'Forgot password',
+    heading: 'Let’s get you back in',
     description: 'Enter your work email and we’ll send you a link to choose a new password.',
     submit: 'Send reset link',
-    sentDescription: 'If it has an account, we’ve sent a link to',
+    sentDescription: 'If this email has an account, we’ve sent it a reset link:',
     lifetimeHint: 'The link works for 1 hour',
     spamHint: 'Not there? Look in spam',
     resent: 'If it has an account, a new link is on its way.',

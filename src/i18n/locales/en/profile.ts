@@ -11,6 +11,7 @@ export const profile = {
   },
   passwordChange: {
     title: 'Change password',
+    heading: 'Choose a new password',
     description: 'You’ll stay signed in here, and be signed out on your other phones.',
     currentPassword: 'Current password',
     newPassword: 'New password',
@@ -24,10 +25,11 @@ export const profile = {
   },
   deletion: {
     title: 'Delete account',
-    description: 'This can’t be undone. Here’s what happens:',
+    heading: 'This can’t be undone',
+    description: 'Here’s what happens to your data.',
     personalData: 'Your name, email and mobile number are erased',
     upcomingBookings: 'Your upcoming bookings are cancelled',
-    pastBookings: 'Past bookings are kept, without your name',
+    pastBookings: 'Past bookings become anonymous',
     passwordHint: 'Enter your password to confirm it’s you.',
     submit: 'Delete my account',
     success: 'Your account has been deleted.',

@@ -29,7 +29,10 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   max-width: 452px;
@@ -37,34 +40,136 @@ body {
   padding: 8vh 16px 32px;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.4 'Noto Sans', system-ui, sans-serif;
+  font:
+    1rem/1.4 'Noto Sans',
+    -apple-system,
+    'Segoe UI',
+    Roboto,
+    Arial,
+    sans-serif;
 }
 
-header { display: flex; align-items: center; justify-content: center; gap: 10px; margin-bottom: 24px; font-size: 1.25rem; font-weight: 700; }
-header svg { width: 36px; }
+header {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 10px;
+  margin-bottom: 24px;
+  font-size: 1.25rem;
+  font-weight: 700;
+}
+header svg {
+  width: 36px;
+}
 
-main { display: grid; gap: 8px; padding: 32px 24px; border-radius: 24px; background: var(--surface); text-align: center; }
-h1 { font-size: 1.375rem; text-wrap: balance; }
-p { color: var(--text-muted); }
+main {
+  display: grid;
+  gap: 8px;
+  padding: 32px 24px;
+  border-radius: 24px;
+  background: var(--surface);
+  text-align: center;
+}
+h1 {
+  font-size: 1.375rem;
+  text-wrap: balance;
+}
+p {
+  color: var(--text-muted);
+}
+main > p {
+  text-wrap: balance;
+}
 
-.icon { width: 88px; height: 88px; margin: 0 auto 12px; padding: 24px; border-radius: 50%; background: var(--primary-tint); color: var(--primary-text); }
-.icon.warning { background: var(--warning-tint); color: var(--warning); }
+.icon {
+  width: 88px;
+  height: 88px;
+  margin: 0 auto 12px;
+  padding: 24px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary-text);
+}
+.icon.warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
 
-form { display: grid; gap: 8px; text-align: left; }
-label { margin-top: 12px; font-size: 0.875rem; font-weight: 500; }
-input { width: 100%; min-height: 54px; padding: 0 16px; border: 2px solid transparent; border-radius: 12px; background: var(--input-fill); color: inherit; font: inherit; }
-input:focus { border-color: var(--primary); outline: none; }
-input[aria-invalid] { border-color: var(--danger); }
-.field-message { font-size: 0.8125rem; }
-.field-message[role='alert'] { color: var(--danger); }
+form {
+  display: grid;
+  gap: 8px;
+  text-align: left;
+}
+label {
+  margin-top: 12px;
+  font-size: 0.875rem;
+  font-weight: 500;
+}
+input {
+  width: 100%;
+  min-height: 54px;
+  padding: 0 16px;
+  border: 2px solid transparent;
+  border-radius: 12px;
+  background: var(--input-fill);
+  color: inherit;
+  font: inherit;
+}
+input:focus {
+  border-color: var(--primary);
+  outline: none;
+}
+input[aria-invalid] {
+  border-color: var(--danger);
+}
+.field-message {
+  font-size: 0.8125rem;
+}
+.field-message[role='alert'] {
+  color: var(--danger);
+}
 
-.button { display: block; margin-top: 16px; padding: 15px 24px; border: 0; border-radius: 999px; background: var(--primary); color: var(--on-primary); font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
-.button:active { opacity: 0.6; }
+.button {
+  display: block;
+  margin-top: 16px;
+  padding: 15px 24px;
+  border: 0;
+  border-radius: 999px;
+  background: var(--primary);
+  color: var(--on-primary);
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+.button:active {
+  opacity: 0.6;
+}
 
-summary { padding: 11px 0; color: var(--primary-text); font-weight: 600; list-style: none; cursor: pointer; }
-summary::-webkit-details-marker { display: none; }
+summary {
+  padding: 11px 0;
+  color: var(--primary-text);
+  font-weight: 600;
+  list-style: none;
+  cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
 
 /* A computer has no app to open. */
 @media (hover: hover) and (pointer: fine) {
-  .phone-only { display: none; }
+  .phone-only {
+    display: none;
+  }
+}
+
+/* On a short screen, the form gets the icon's space. */
+@media (max-height: 640px) {
+  body {
+    padding-top: 16px;
+  }
+  main:has(> form) .icon {
+    display: none;
+  }
 }

@@ -6,26 +6,22 @@ import { spacing } from '../../themes/dimensions';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
-interface StepMessageProps extends StatusMessageProps {
+interface ScreenIntroProps extends StatusMessageProps {
   /** Shown in bold below `description`. */
   email?: string;
 }
 
-/** A `StatusMessage` at the top of a screen that says where a code or link was sent. */
-export function StepMessage({
+/** A `StatusMessage` at the top of a screen, with less space above it on a short phone. */
+export function ScreenIntro({
   description,
   email,
   ...messageProps
-}: StepMessageProps): ReactElement {
+}: ScreenIntroProps): ReactElement {
   const { height } = useWindowDimensions();
+  const marginTop = height < MIN_TALL_WINDOW_HEIGHT ? spacing.sm : 2 * spacing.xl;
 
   return (
-    <View
-      style={{
-        marginTop: height < MIN_TALL_WINDOW_HEIGHT ? spacing.sm : 2 * spacing.xl,
-        marginBottom: spacing.sm,
-      }}
-    >
+    <View style={{ marginTop, marginBottom: spacing.sm }}>
       <StatusMessage
         {...messageProps}
         description={
