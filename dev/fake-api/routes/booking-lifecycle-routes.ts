@@ -3,6 +3,7 @@ import { computeCheckInWindow, listOverlappingBookings, requireOwnBooking } from
 import { defineRoute, refuseRequest, type FakeRoute } from '../fake-route';
 import type { FakeState } from '../fake-state';
 import { createCheckInRoutes } from './check-in-routes';
+import { createTransferRoutes } from './transfer-routes';
 
 const PAGE_SIZE = 50;
 
@@ -65,15 +66,7 @@ export function createBookingLifecycleRoutes(state: FakeState): FakeRoute[] {
       }
       return Object.assign(booking, slot, computeCheckInWindow(state, slot));
     }),
-    defineRoute('post', '/bookings/{booking_id}/transfer', (request): undefined => {
-      const booking = requireOwnBooking(state, request);
-      const { colleagueId } = request.body;
-      if (listOverlappingBookings(state, booking).some(({ userId }) => userId === colleagueId)) {
-        refuseRequest(409, 'colleagueAlreadyBooked');
-      }
-      booking.userId = colleagueId;
-      booking.groupId = `transfer-${booking.id}`;
-    }),
     ...createCheckInRoutes(state),
+    ...createTransferRoutes(state),
   ];
 }

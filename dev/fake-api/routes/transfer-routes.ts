@@ -1,0 +1,24 @@
+import { listOverlappingBookings, requireOwnBooking } from '../fake-bookings';
+import { defineRoute, refuseRequest, type FakeRoute } from '../fake-route';
+import type { FakeState } from '../fake-state';
+
+export function createTransferRoutes(state: FakeState): FakeRoute[] {
+  return [
+    defineRoute('get', '/colleagues', ({ query: { search = '' }, requireUser }) => {
+      const items = state.users
+        .filter(user => user !== requireUser() && user.visibleToColleagues)
+        .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))
+        .map(({ id, name }) => ({ id, name, isFavorite: false }));
+      return { items, nextCursor: null };
+    }),
+    defineRoute('post', '/bookings/{booking_id}/transfer', (request): undefined => {
+      const booking = requireOwnBooking(state, request);
+      const { colleagueId } = request.body;
+      if (listOverlappingBookings(state, booking).some(({ userId }) => userId === colleagueId)) {
+        refuseRequest(409, 'colleagueAlreadyBooked');
+      }
+      booking.userId = colleagueId;
+      booking.groupId = `transfer-${booking.id}`;
+    }),
+  ];
+}
