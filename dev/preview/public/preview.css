@@ -50,7 +50,7 @@ textarea:focus {
 }
 
 .desk-chooser {
-  inset: 44% 0 auto;
+  inset: 30% 0 auto;
   border-radius: 8px;
 }
 
