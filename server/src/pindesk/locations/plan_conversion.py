@@ -6,12 +6,11 @@ import pypdfium2
 from PIL import Image, ImageOps, UnidentifiedImageError
 
 from pindesk.locations import errors
-from pindesk.locations.plan_images import EncodedPlan, create_thumbnail
+from pindesk.locations.plan_encoding import EncodedPlan, encode_plan
 
 IMAGE_FORMATS = ("PNG", "JPEG", "WEBP")
 MAX_PIXEL_COUNT = 100_000_000
 MAX_EDGE_PIXELS = 4096
-WEBP_QUALITY = 90
 PDF_SIGNATURE = b"%PDF-"
 PDF_ENCRYPTION_ERROR_CODES = (pypdfium2.raw.FPDF_ERR_PASSWORD, pypdfium2.raw.FPDF_ERR_SECURITY)
 SIXTEEN_TO_EIGHT_BIT_DIVISOR = 257
@@ -72,13 +71,4 @@ def convert_plan(content: bytes) -> EncodedPlan:
     image = render_first_pdf_page(content) if is_pdf else decode_image(content)
     image = convert_to_eight_bits(image)
     image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-    image = flatten_on_white(image)
-    output = BytesIO()
-    image.save(output, "WEBP", quality=WEBP_QUALITY)
-    return EncodedPlan(
-        content=output.getvalue(),
-        media_type="image/webp",
-        width=image.width,
-        height=image.height,
-        thumbnail=create_thumbnail(image),
-    )
+    return encode_plan(flatten_on_white(image))

@@ -1,35 +1,23 @@
 """Storage of floor plans, addressed by the hash of their content."""
 
 import hashlib
-from dataclasses import dataclass
-from io import BytesIO
 
-from PIL import Image, ImageOps
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.errors import NotFoundError
+from pindesk.locations.plan_encoding import THUMBNAIL_MEDIA_TYPE, EncodedPlan, create_thumbnail
 from pindesk.models import Floor, PlanImage
 
-THUMBNAIL_SIZE = (240, 240)
-THUMBNAIL_MEDIA_TYPE = "image/webp"
-
-
-@dataclass(frozen=True)
-class EncodedPlan:
-    content: bytes
-    media_type: str
-    width: int
-    height: int
-    thumbnail: bytes
-
-
-def create_thumbnail(image: Image.Image) -> bytes:
-    """Return a square crop of `image`."""
-    output = BytesIO()
-    ImageOps.fit(image.convert("RGB"), THUMBNAIL_SIZE).save(output, "WEBP")
-    return output.getvalue()
+__all__ = [
+    "THUMBNAIL_MEDIA_TYPE",
+    "EncodedPlan",
+    "create_thumbnail",
+    "load_plan_content",
+    "load_plan_thumbnail",
+    "save_plan",
+]
 
 
 async def save_plan(session: AsyncSession, *, floor: Floor, plan: EncodedPlan) -> None:

@@ -34,7 +34,7 @@ export function FloorForm({ initialName = '', isSaving, onSubmit }: FloorFormPro
         placeholder={t('adminLocations.floor.namePlaceholder')}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={isSaving ? undefined : submitForm}
       />
       <Button
         label={t('common.save')}

@@ -47,7 +47,7 @@ export function LocationForm({ location, isSaving, onSubmit }: LocationFormProps
         textContentType="addressCity"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={isSaving ? undefined : submitForm}
       />
       <Button
         label={t('common.save')}
