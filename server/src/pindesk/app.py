@@ -39,7 +39,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 
 
 def create_app(config: Config, clock: Clock, sms_sender: SmsSender) -> FastAPI:
-    engine = create_engine(config)
+    engine = create_engine(config, statement_timeout_seconds=config.database_timeout_seconds)
     context = AppContext(config, clock, sms_sender, create_session_factory(engine))
     job_runner = JobRunner(context)
 

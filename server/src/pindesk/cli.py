@@ -2,13 +2,13 @@ import asyncio
 from typing import Annotated
 
 import typer
-import uvicorn
 
 from pindesk.cli_errors import exit_on_expected_error
 from pindesk.clock import SystemClock
 from pindesk.config import Config, DatabaseConfig
 from pindesk.database import create_engine, create_session_factory
-from pindesk.migration import migrate_database
+from pindesk.migration import migrate_database, validate_schema_revision
+from pindesk.production import run_server
 from pindesk.users.admin_creation import AdminDetails, create_admin_user
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -69,18 +69,11 @@ def create_admin(
 def serve_api(
     host: Annotated[str, typer.Option(envvar="API_HOST")] = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="API_PORT", min=1, max=65535)] = 8000,
-    worker_count: Annotated[int, typer.Option("--workers", min=1)] = 1,
+    worker_count: Annotated[int, typer.Option("--workers", envvar="API_WORKERS", min=1)] = 1,
 ) -> None:
     """Run the API and its background jobs."""
     # Each worker reads the configuration again; this reports a bad one once, before they start.
     with exit_on_expected_error():
-        Config()
-    uvicorn.run(
-        "pindesk.production:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=worker_count,
-        # The URLs of emailed links hold tokens.
-        access_log=False,
-    )
+        config = Config()
+        validate_schema_revision(config)
+    run_server(config, host=host, port=port, worker_count=worker_count)

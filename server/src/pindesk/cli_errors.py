@@ -4,6 +4,7 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from alembic.util import CommandError, DatabaseNotAtHead
 from asyncpg import UndefinedTableError
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
@@ -43,6 +44,10 @@ def exit_on_expected_error() -> Iterator[None]:
         sys.exit(format_validation_error(error))
     except ApiError as error:
         sys.exit(error.message)
+    except DatabaseNotAtHead:
+        sys.exit("The database schema is out of date. Run `pindesk migrate` first.")
+    except CommandError as error:
+        sys.exit(f"The database schema belongs to another version of Pindesk: {error}")
     except DBAPIError as error:
         sys.exit(format_database_error(error.driver_exception))
     except CONNECTION_ERRORS as error:

@@ -1,9 +1,26 @@
 """Process configuration, read from environment variables of the same names in upper case."""
 
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, FilePath, HttpUrl, NameEmail, PostgresDsn, SecretStr, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    BeforeValidator,
+    Field,
+    FilePath,
+    HttpUrl,
+    IPvAnyNetwork,
+    NameEmail,
+    PostgresDsn,
+    SecretStr,
+    model_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def split_at_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+
+NetworkList = Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(split_at_commas)]
 
 
 class DatabaseConfig(BaseSettings):
@@ -16,8 +33,12 @@ class DatabaseConfig(BaseSettings):
 
 
 class Config(DatabaseConfig):
+    database_timeout_seconds: float = Field(default=30, gt=0)
+
     public_url: HttpUrl
     background_jobs_enabled: bool = True
+    # The peers whose X-Forwarded-For header names the client.
+    trusted_proxies: NetworkList = []
 
     smtp_host: str = Field(min_length=1)
     smtp_port: int = Field(default=587, ge=1, le=65535)

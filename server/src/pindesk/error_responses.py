@@ -3,7 +3,6 @@
 import logging
 from http import HTTPStatus
 
-from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -20,8 +19,8 @@ from pindesk.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
-# SQLAlchemy wraps the errors of statements in DBAPIError; those of a connection attempt stay raw.
-CONNECTION_ERRORS = (OSError, PoolTimeoutError, PostgresError)
+# SQLAlchemy wraps PostgreSQL's own errors in DBAPIError; socket errors and timeouts stay raw.
+CONNECTION_ERRORS = (OSError, PoolTimeoutError)
 
 ERROR_CLASSES_BY_STATUS: dict[int, type[ApiError]] = {
     HTTPStatus.NOT_FOUND: errors.NotFoundError,
@@ -62,7 +61,8 @@ def convert_validation_error(error: RequestValidationError) -> ApiError:
 
 def is_database_unavailable(error: Exception) -> bool:
     if isinstance(error, DBAPIError):
-        return error.connection_invalidated
+        # A refused connection attempt has no statement.
+        return error.connection_invalidated or error.statement is None
     return isinstance(error, CONNECTION_ERRORS)
 
 
@@ -76,7 +76,7 @@ def convert_exception(error: Exception) -> ApiError:
     logger.error("Request failed", exc_info=error)
     if is_database_unavailable(error):
         return errors.ServiceUnavailableError("the database is unavailable")
-    return ApiError("unexpected server error")
+    return ApiError("unexpected database error")
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
@@ -96,8 +96,13 @@ async def handle_exception(_request: Request, exception: Exception) -> JSONRespo
     return response
 
 
+async def handle_unexpected_exception(_request: Request, _exception: Exception) -> JSONResponse:
+    """Starlette raises the exception again after this handler, and Uvicorn logs it."""
+    return build_error_response(ApiError("unexpected server error"))
+
+
 def register_error_handler(app: FastAPI) -> None:
-    # Starlette raises again after the handler for Exception, so expected classes are listed too.
     expected_classes = (ApiError, RequestValidationError, HTTPException, DBAPIError)
-    for exception_class in (*expected_classes, *CONNECTION_ERRORS, Exception):
+    for exception_class in (*expected_classes, *CONNECTION_ERRORS):
         app.add_exception_handler(exception_class, handle_exception)
+    app.add_exception_handler(Exception, handle_unexpected_exception)

@@ -1,3 +1,5 @@
+from io import StringIO
+
 from alembic import command
 from alembic.config import Config as AlembicConfig
 
@@ -13,3 +15,10 @@ def create_alembic_config(config: DatabaseConfig) -> AlembicConfig:
 def migrate_database(config: DatabaseConfig) -> None:
     """Apply the pending migrations. Starts its own event loop."""
     command.upgrade(create_alembic_config(config), "head")
+
+
+def validate_schema_revision(config: DatabaseConfig) -> None:
+    """Raise `CommandError` unless the database is at the latest revision."""
+    alembic_config = create_alembic_config(config)
+    alembic_config.stdout = StringIO()
+    command.current(alembic_config, check_heads=True)

@@ -28,7 +28,13 @@ MAX_NOTE_LENGTH = 200
 class Schema(BaseModel):
     """Fields are snake_case in Python and camelCase in JSON."""
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        # Inputs include passwords and tokens, which must stay out of logged errors.
+        hide_input_in_errors=True,
+    )
 
 
 def parse_time_of_day(value: object) -> time:

@@ -19,6 +19,7 @@ from pindesk.models.favorite import FavoriteColleague, FavoriteDesk
 from pindesk.models.location import Floor, Location, LocationClosure, PlanImage
 from pindesk.models.organization import OrganizationSettings
 from pindesk.models.user import User, UserRole, UserStatus
+from pindesk.models.weekday_change import WeekdayChange
 
 __all__ = [
     "ACTIVE_STATUSES",
@@ -47,4 +48,5 @@ __all__ = [
     "UserRole",
     "UserSession",
     "UserStatus",
+    "WeekdayChange",
 ]
