@@ -3,6 +3,7 @@ import { admin, employee } from '../support/accounts';
 import { openAdminScreen, openClosures } from '../support/admin-navigation';
 import { test } from '../support/screenshot-fixtures';
 
+const TOAST_DURATION_MS = 4_000;
 const LONG_NAME = 'Abigail Featherstonehaugh-Cholmondeley';
 const LONG_EMAIL = 'abigail.featherstonehaugh-cholmondeley@example.com';
 
@@ -23,6 +24,11 @@ const FAILED_EMAILS = [
 
 function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().tap();
+}
+
+async function waitUntilToastHides(page: Page, message: string) {
+  await page.getByText(message).waitFor();
+  await page.waitForTimeout(TOAST_DURATION_MS);
 }
 
 test('settings', async ({ page, openApp, captureScreenshot }) => {
@@ -76,6 +82,7 @@ test('people', async ({ page, openApp, adminApi, captureScreenshot }) => {
   await tapButton(page, 'Disable account');
   await captureScreenshot('people-confirmation');
   await tapButton(page, 'Disable account');
+  await waitUntilToastHides(page, 'can no longer sign in');
 
   await page.getByLabel('Search by name or email').fill('zzz');
   await page.getByText('Nobody found').waitFor();
@@ -95,6 +102,7 @@ test('day bookings', async ({ page, openApp, server, captureScreenshot }) => {
   await captureScreenshot('day-bookings-cancellation');
   await page.getByLabel('Reason').fill('Broken chair');
   await tapButton(page, 'Cancel booking');
+  await waitUntilToastHides(page, 'Booking cancelled');
 
   await tapButton(page, 'Previous day');
   await page.getByText('Nobody has booked').waitFor();
@@ -114,7 +122,7 @@ test('closures', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('closures-confirmation');
 
   await tapButton(page, 'Confirm closure');
-  await page.getByRole('button', { name: 'Remove Replacing' }).waitFor();
+  await waitUntilToastHides(page, 'Closure added');
   await captureScreenshot('closures');
   await tapButton(page, 'Remove Replacing');
   await captureScreenshot('closures-removal');

@@ -17,7 +17,7 @@ const TILE_SIZE = 52;
 
 interface ClosureCardProps {
   closure: Closure;
-  onRemove(): void;
+  onRemove?(): void;
 }
 
 export function ClosureCard({ closure, onRemove }: ClosureCardProps): ReactElement {
@@ -43,13 +43,18 @@ export function ClosureCard({ closure, onRemove }: ClosureCardProps): ReactEleme
           </View>
         }
         trailing={
-          <IconButton
-            icon={Trash2}
-            color="textMuted"
-            accessibilityLabel={t('adminOffice.closures.remove', { reason: closure.reason, dates })}
-            isDisabled={!isOnline}
-            onPress={onRemove}
-          />
+          onRemove && (
+            <IconButton
+              icon={Trash2}
+              color="textMuted"
+              accessibilityLabel={t('adminOffice.closures.remove', {
+                reason: closure.reason,
+                dates,
+              })}
+              isDisabled={!isOnline}
+              onPress={onRemove}
+            />
+          )
         }
       />
     </Card>

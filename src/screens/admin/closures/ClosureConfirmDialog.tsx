@@ -6,7 +6,8 @@ import { useCreateClosure } from '../../../hooks/useClosures';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { showToast } from '../../../services/toast/toast';
 import type { Schema } from '../../../types/api';
-import { formatPeriod, type Closure } from './closure-periods';
+import { ClosureCard } from './ClosureCard';
+import type { Closure } from './closure-periods';
 
 export interface ClosureReview {
   closure: Closure;
@@ -31,7 +32,6 @@ export function ClosureConfirmDialog({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const createClosure = useCreateClosure(locationId);
-  const dates = review ? formatPeriod(review.closure) : '';
   const count = review?.bookingCount ?? 0;
 
   function reportClosure({ bookingCount }: Schema<'ClosureImpact'>): void {
@@ -44,13 +44,15 @@ export function ClosureConfirmDialog({
       isOpen={review !== null}
       icon={CalendarOff}
       tone={count > 0 ? 'danger' : 'warning'}
-      title={t('adminOffice.closures.confirmTitle', { location: locationName, dates })}
+      title={t('adminOffice.closures.confirmTitle', { location: locationName })}
       description={t('adminOffice.closures.impact', { count })}
       confirmLabel={t('adminOffice.closures.confirm')}
       isDisabled={!isOnline}
       isLoading={createClosure.isPending}
       onConfirm={() => review && createClosure.mutate(review.closure, { onSuccess: reportClosure })}
       onClose={onClose}
-    />
+    >
+      {review && <ClosureCard closure={review.closure} />}
+    </ConfirmDialog>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { Typography } from '../../../components/typography/Typography';
@@ -34,12 +35,17 @@ export function CancellationForm({
 
   return (
     <>
-      <Typography role="heading" variant="title">
-        {t('adminOffice.dayBookings.cancelTitle', {
-          label: booking.deskLabel,
-          date: formatDate(booking.date, 'short'),
-        })}
-      </Typography>
+      <View>
+        <Typography role="heading" variant="title">
+          {t('adminOffice.dayBookings.cancelTitle')}
+        </Typography>
+        <Typography variant="detail" color="textMuted">
+          {t('adminOffice.dayBookings.cancelSubtitle', {
+            label: booking.deskLabel,
+            date: formatDate(booking.date, 'short'),
+          })}
+        </Typography>
+      </View>
       <FormTextField
         {...REASON_INPUT}
         control={control}

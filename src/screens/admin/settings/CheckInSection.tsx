@@ -5,7 +5,11 @@ import { NumberSettingRow } from './NumberSettingRow';
 import { SettingsSection } from './SettingsSection';
 import type { SettingsControl } from './useSettingsForm';
 
-export function CheckInSection({ control }: { control: SettingsControl }): ReactElement {
+interface CheckInSectionProps {
+  control: SettingsControl;
+}
+
+export function CheckInSection({ control }: CheckInSectionProps): ReactElement {
   const { t } = useTranslation();
 
   return (

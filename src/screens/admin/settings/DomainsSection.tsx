@@ -11,7 +11,11 @@ import { DomainForm } from './DomainForm';
 import { SettingsSection } from './SettingsSection';
 import type { SettingsControl } from './useSettingsForm';
 
-export function DomainsSection({ control }: { control: SettingsControl }): ReactElement {
+interface DomainsSectionProps {
+  control: SettingsControl;
+}
+
+export function DomainsSection({ control }: DomainsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'allowedDomains' });
   const [isAdding, setIsAdding] = useState(false);

@@ -8,7 +8,11 @@ import { TimezoneRow } from './TimezoneRow';
 import { WeekdayPicker } from './WeekdayPicker';
 import type { SettingsControl } from './useSettingsForm';
 
-export function HoursSection({ control }: { control: SettingsControl }): ReactElement {
+interface HoursSectionProps {
+  control: SettingsControl;
+}
+
+export function HoursSection({ control }: HoursSectionProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const { field: timezone } = useController({ control, name: 'timezone' });

@@ -6,7 +6,11 @@ import { NumberSettingRow } from './NumberSettingRow';
 import { SettingsSection } from './SettingsSection';
 import type { SettingsControl } from './useSettingsForm';
 
-export function LimitsSection({ control }: { control: SettingsControl }): ReactElement {
+interface LimitsSectionProps {
+  control: SettingsControl;
+}
+
+export function LimitsSection({ control }: LimitsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
 

@@ -10,7 +10,11 @@ import type { SettingsControl } from './useSettingsForm';
 
 const SUGGESTED_RETENTION_DAYS = 365;
 
-export function RetentionSection({ control }: { control: SettingsControl }): ReactElement {
+interface RetentionSectionProps {
+  control: SettingsControl;
+}
+
+export function RetentionSection({ control }: RetentionSectionProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'retentionDays' });
 
