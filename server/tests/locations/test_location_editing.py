@@ -73,7 +73,7 @@ def test_floor_is_renamed(admin_client, floor):
     [
         (0, ["Floor 2", "Floor 1", "Floor 3"]),
         (2, ["Floor 1", "Floor 3", "Floor 2"]),
-        (10**30, ["Floor 1", "Floor 3", "Floor 2"]),
+        (200, ["Floor 1", "Floor 3", "Floor 2"]),
     ],
 )
 def test_moved_floor_shifts_the_others(admin_client, create_floor, order, expected_names):

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from pindesk.locations.count_limits import MAX_FLOORS_PER_LOCATION
 from pindesk.locations.schemas import Floor, LocationClosure
 from pindesk.models import Amenity
 from pindesk.schemas import SINGLE_LINE, Name, Schema
@@ -23,7 +24,9 @@ DeskLabel = Annotated[
     SINGLE_LINE,
 ]
 PlanFraction = Annotated[float, Field(ge=0, le=1)]
-Amenities = Annotated[list[Amenity], AfterValidator(normalize_amenities)]
+Amenities = Annotated[
+    list[Amenity], Field(max_length=len(Amenity)), AfterValidator(normalize_amenities)
+]
 
 
 class AdminFloor(Floor):
@@ -58,7 +61,10 @@ class FloorCreate(Schema):
 class FloorUpdate(Schema):
     name: Name | None = None
     order: int | None = Field(
-        default=None, ge=0, description="The floor's new index. The other floors shift around it."
+        default=None,
+        ge=0,
+        le=MAX_FLOORS_PER_LOCATION,
+        description="The floor's new index. The other floors shift around it.",
     )
 
 

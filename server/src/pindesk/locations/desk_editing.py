@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings.deactivation import cancel_bookings
 from pindesk.locations.admin_schemas import DeskCreate, DeskUpdate
+from pindesk.locations.count_limits import validate_desk_count
 from pindesk.locations.editing import apply_changes
 from pindesk.locations.errors import DeskLabelTakenError
 from pindesk.locations.locks import lock_desk, lock_floor
@@ -28,6 +29,7 @@ async def create_desks(
         for request in requests
     ]
     await session.execute(insert(Desk).on_conflict_do_nothing(), rows)
+    await validate_desk_count(session, floor_id=floor_id)
     desks = await session.scalars(
         select(Desk).where(
             Desk.id.in_([request.id for request in requests]),

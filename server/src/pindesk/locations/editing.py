@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings.locks import lock_desks
 from pindesk.locations.admin_schemas import FloorUpdate, LocationUpdate
+from pindesk.locations.count_limits import validate_floor_count, validate_location_count
 from pindesk.locations.locks import lock_floor, lock_floors, lock_location
 from pindesk.locations.queries import get_floor
 from pindesk.models import Base, Desk, Floor, Location
@@ -26,6 +27,7 @@ async def create_location(
     location = Location(name=name, city=city, created_at=now)
     session.add(location)
     await session.flush()
+    await validate_location_count(session)
     return location
 
 
@@ -53,6 +55,7 @@ async def create_floor(
     floor = Floor(location_id=location_id, name=name, order=next_order, created_at=now)
     session.add(floor)
     await session.flush()
+    await validate_floor_count(session, location_id=location_id)
     return floor
 
 

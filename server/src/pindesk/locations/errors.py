@@ -10,6 +10,18 @@ class DeskLabelTakenError(ConflictError):
     field = "label"
 
 
+class TooManyLocationsError(ConflictError):
+    code = "tooManyLocations"
+
+
+class TooManyFloorsError(ConflictError):
+    code = "tooManyFloors"
+
+
+class TooManyFloorDesksError(ConflictError):
+    code = "tooManyFloorDesks"
+
+
 class PlanEmptyError(ValidationFailedError):
     code = "planEmpty"
 

@@ -6,7 +6,7 @@ from pydantic_core import PydanticCustomError
 
 from pindesk.bookings.rules import TIME_STEP_MINUTES
 from pindesk.organization.schemas import BookingRules
-from pindesk.schemas import MAX_EMAIL_LENGTH, Schema, TimeOfDay, normalize_email
+from pindesk.schemas import MAX_EMAIL_LENGTH, Name, Schema, TimeOfDay, normalize_email
 
 
 def normalize_domain(value: str) -> str:
@@ -33,7 +33,7 @@ Domain = Annotated[
 ]
 Domains = Annotated[list[Domain], Field(max_length=100), SORTED_AND_DISTINCT]
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
-IsoWeekdays = Annotated[list[IsoWeekday], Field(min_length=1), SORTED_AND_DISTINCT]
+IsoWeekdays = Annotated[list[IsoWeekday], Field(min_length=1, max_length=7), SORTED_AND_DISTINCT]
 SlotTime = Annotated[TimeOfDay, AfterValidator(validate_time_step)]
 
 
@@ -58,5 +58,5 @@ class SettingsUpdate(Schema):
     )
     check_in_before_min: int | None = Field(default=None, ge=0, le=240)
     check_in_after_min: int | None = Field(default=None, ge=5, le=240)
-    timezone: str | None = None
+    timezone: Name | None = None
     retention_days: int | None = Field(default=None, ge=30, le=3650)
