@@ -121,8 +121,8 @@ test('acceptance check 11: a pinch zooms up to 5× and pins stay on their desks'
   const initialWidth = await getPlanWidth(page);
   const deskPosition = await getDeskPosition(page, 'A-02');
 
-  await phone.pinchAt(deskPosition, 5);
-  await phone.pinchAt(deskPosition, 5);
+  await phone.pinchAt(deskPosition, 7);
+  await phone.pinchAt(deskPosition, 7);
 
   await expect.poll(async () => (await getPlanWidth(page)) / initialWidth).toBeCloseTo(5);
   await expect.poll(() => getPinColor(page, 'A-02')).toBe(BLUE);

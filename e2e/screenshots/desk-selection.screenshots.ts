@@ -42,8 +42,8 @@ test('book pickers', async ({ page, openApp, phone, captureScreenshot }) => {
   await captureScreenshot('book-zoomed');
 
   await tapButton(page, /^Time:/);
-  await page.getByRole('radio', { name: 'Morning' }).tap();
   await captureScreenshot('book-time');
+  await page.getByRole('radio', { name: 'Morning' }).tap();
   await tapButton(page, /^Use /);
 
   await tapButton(page, /^Location:/);
@@ -53,11 +53,12 @@ test('book pickers', async ({ page, openApp, phone, captureScreenshot }) => {
   await captureScreenshot('book-large-floor');
 
   await tapButton(page, 'Filters');
+  await captureScreenshot('book-filters-empty');
   await page.getByRole('checkbox', { name: 'Monitor', exact: true }).tap();
   await captureScreenshot('book-filters');
   await tapButton(page, /^Show \d+ free/);
   await captureScreenshot('book-filtered');
-  await phone.pinchAt(await getDeskPosition(page, 'B-08'), 10);
+  await phone.pinchAt(await getDeskPosition(page, 'A-04'), 10);
   await captureScreenshot('book-large-floor-zoomed');
 });
 

@@ -116,6 +116,15 @@ it('zooms in instead of guessing where pins are dense', async () => {
   expect(onPressPin).not.toHaveBeenCalled();
 });
 
+it('does not treat a tap on a pin as a tap on the plan after the plan has moved', async () => {
+  const onPressPlan = jest.fn();
+  await renderPlan({ pins: buildPins(0.02), onPressPin: jest.fn(), onPressPlan });
+
+  await tapPlan({ x: 0.5, y: 0.518 });
+
+  expect(onPressPlan).not.toHaveBeenCalled();
+});
+
 it('reports the plan point of a tap after a zoom to 5× and a pan', async () => {
   const onPressPlan = jest.fn();
   await renderPlan({ onPressPlan });

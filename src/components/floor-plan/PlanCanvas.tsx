@@ -15,9 +15,9 @@ import { SelectedPin } from './SelectedPin';
 import { ZoomControls } from './ZoomControls';
 import type { PlanContent } from './floor-plan-types';
 import { createPanAndPinchGesture } from './pan-and-pinch-gesture';
-import { createTapGesture } from './tap-gesture';
 import { usePinDrag } from './usePinDrag';
 import { usePlanCamera } from './usePlanCamera';
+import { useTapGesture } from './useTapGesture';
 
 interface PlanCanvasProps extends PlanContent {
   layout: PlanLayout;
@@ -47,7 +47,7 @@ export function PlanCanvas({
   );
   const { drag, dragPoint, draggedPin } = usePinDrag(pins, projection, onMovePin);
   const panAndPinch = createPanAndPinchGesture(camera.values, layout, drag);
-  const taps = createTapGesture({ pins, projection, camera, onPressPin, onPressPlan });
+  const taps = useTapGesture({ pins, projection, camera, onPressPin, onPressPlan });
 
   const focusedPin = pins.find(pin => pin.id === focusedPinId);
   const centerFocusedPin = useEffectEvent(() => {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../themes/dimensions';
 import type { PinVariant } from '../../themes/pin-styles';
 import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../typography/Typography';
 import { PinIcon } from './PinIcon';
 
-const ICON_SIZE = 15;
+const ICON_SIZE = 14;
 
 interface PlanLegendProps {
   entries: { variant: PinVariant; label: string }[];
@@ -32,6 +31,6 @@ export function PlanLegend({ entries }: PlanLegendProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -36,7 +36,7 @@ export const deskSelection = {
   },
   filters: {
     title: 'What do you need?',
-    subtitle: 'We’ll show desks that have everything you pick.',
+    subtitle: 'Find desks with everything you pick.',
     button: 'Filters',
     activeButton: 'Filters: {{amenities}}',
     clear: 'Clear filters',

@@ -7,6 +7,7 @@ import { Button } from '../../../components/buttons/Button';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { replacementDeskRequested } from '../../../redux/booking-draft-slice';
 import { RefusalRow } from './RefusalRow';
 import type { IncompleteGroup } from './useBookingConfirmation';
@@ -27,6 +28,11 @@ export function RefusalSheet({ group, onClose }: RefusalSheetProps): ReactElemen
   const refusals = results.filter(result => result.error);
   const bookedCount = results.length - refusals.length;
   const outcome = bookedCount > 0 ? 'partial' : 'failed';
+  const title = t(`deskSelection.result.${outcome}Title`, {
+    bookedCount,
+    totalCount: results.length,
+  });
+  useAnnouncement(group && title);
 
   function pickAnotherDesk(): void {
     onClose();
@@ -56,10 +62,7 @@ export function RefusalSheet({ group, onClose }: RefusalSheetProps): ReactElemen
       <StatusMessage
         icon={CircleAlert}
         tone={outcome === 'partial' ? 'warning' : 'danger'}
-        title={t(`deskSelection.result.${outcome}Title`, {
-          bookedCount,
-          totalCount: results.length,
-        })}
+        title={title}
         description={t(`deskSelection.result.${outcome}Description`)}
       />
       <ListGroup>

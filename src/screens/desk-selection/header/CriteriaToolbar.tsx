@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { usePlatform } from '../../../platform/platform-context';
 import { viewModeSelected } from '../../../redux/booking-defaults-slice';
 import { useClientState } from '../../../redux/store';
 import { spacing } from '../../../themes/dimensions';
@@ -26,7 +27,9 @@ interface CriteriaToolbarProps {
 export function CriteriaToolbar({ criteria, desks }: CriteriaToolbarProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const chevron = useWindowDimensions().width >= MIN_WIDTH_FOR_CHEVRONS ? ChevronDown : undefined;
+  const { width } = useWindowDimensions();
+  const hasShortTimes = usePlatform().uses24HourClock();
+  const chevron = hasShortTimes && width >= MIN_WIDTH_FOR_CHEVRONS ? ChevronDown : undefined;
   const viewMode = useClientState(state => state.bookingDefaults.viewMode);
   const otherViewMode = viewMode === 'plan' ? 'list' : 'plan';
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { DateStrip } from '../../../components/pickers/DateStrip';
@@ -12,7 +12,9 @@ interface DateSelectorProps {
   schedule: BookingSchedule;
 }
 
-export function DateSelector({ schedule: { days, dates } }: DateSelectorProps): ReactElement {
+export const DateSelector = memo(function DateSelector({
+  schedule: { days, dates },
+}: DateSelectorProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
@@ -28,4 +30,4 @@ export function DateSelector({ schedule: { days, dates } }: DateSelectorProps): 
   }
 
   return <DateStrip role="checkbox" days={days} selectedDates={dates} onPressDate={toggleDate} />;
-}
+});

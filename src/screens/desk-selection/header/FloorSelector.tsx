@@ -10,7 +10,8 @@ import { floorSelected } from '../../../redux/booking-defaults-slice';
 import type { BookingCriteria } from '../useBookingSchedule';
 
 // A long name must leave the time window in view.
-const MAX_WIDTH_FRACTION = 0.31;
+const OTHER_CONTROLS_WIDTH = 270;
+const SHORT_NAME_WIDTH = 76;
 
 interface FloorSelectorProps {
   criteria: BookingCriteria;
@@ -23,7 +24,7 @@ export function FloorSelector({
 }: FloorSelectorProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
+  const maxWidth = Math.max(SHORT_NAME_WIDTH, useWindowDimensions().width - OTHER_CONTROLS_WIDTH);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectFloor(floorId: string): void {

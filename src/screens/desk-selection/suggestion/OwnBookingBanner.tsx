@@ -25,9 +25,7 @@ export function OwnBookingBanner({ booking }: OwnBookingBannerProps): ReactEleme
         tone="info"
         icon={CalendarCheck}
         title={t('deskSelection.suggestion.ownTitle', { label: booking.deskLabel })}
-        detail={[formatDate(booking.date, 'short'), booking.locationName, booking.floorName].join(
-          ' · ',
-        )}
+        detail={[formatDate(booking.date, 'short'), booking.city, booking.floorName].join(' · ')}
       >
         <ChevronRight size={sizes.icon} color={colors.info} />
       </ActionBanner>

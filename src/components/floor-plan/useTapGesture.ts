@@ -1,4 +1,5 @@
 import { Gesture, type ComposedGesture, type TapGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { sizes } from '../../themes/dimensions';
 import { isTooDenseToTap } from '../../utils/pin-geometry';
 import { convertToPlan, isWithinBounds, MAX_SCALE, type Point } from '../../utils/plan-geometry';
@@ -18,17 +19,16 @@ interface TapOptions extends Pick<PlanCallbacks, 'onPressPin' | 'onPressPlan'> {
 }
 
 /** A tap on a pin acts at once. Only a tap beside the pins waits for a possible second tap. */
-export function createTapGesture(options: TapOptions): ComposedGesture {
+export function useTapGesture(options: TapOptions): ComposedGesture {
   const { pins, projection, camera, onPressPin, onPressPlan } = options;
   const { layout, transform, pinSpacing } = projection;
-
-  function findPressablePin(position: Point): PlanPin | undefined {
-    const hitSlop = onPressPlan ? NARROW_HIT_SLOP : WIDE_HIT_SLOP;
-    return onPressPin && findPinAt(position, pins, projection, hitSlop);
-  }
+  const hitSlop = onPressPlan ? NARROW_HIT_SLOP : WIDE_HIT_SLOP;
+  // Pressing a pin may move the plan, so the delayed handlers cannot repeat the hit test.
+  const wasPinHit = useSharedValue(false);
 
   function handlePinTap(position: Point): void {
-    const pin = findPressablePin(position);
+    const pin = onPressPin && findPinAt(position, pins, projection, hitSlop);
+    wasPinHit.set(pin !== undefined);
     if (!pin) {
       return;
     }
@@ -42,13 +42,13 @@ export function createTapGesture(options: TapOptions): ComposedGesture {
 
   function handlePlanTap(position: Point): void {
     const point = convertToPlan(position, transform.get(), layout.plan);
-    if (!findPressablePin(position) && isWithinBounds(point, UNIT_SIZE, 0)) {
+    if (!wasPinHit.get() && isWithinBounds(point, UNIT_SIZE, 0)) {
       onPressPlan?.(point);
     }
   }
 
   function handleDoubleTap(position: Point): void {
-    if (!findPressablePin(position)) {
+    if (!wasPinHit.get()) {
       const isAtMaxScale = transform.get().scale === MAX_SCALE;
       camera.zoomBy(isAtMaxScale ? 1 / MAX_SCALE : DOUBLE_TAP_ZOOM_FACTOR, position);
     }
