@@ -28,10 +28,12 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Equal sides keep the title centred. There is room for two actions.
+  const sideWidth = actions ? 2 * sizes.touchTarget : sizes.touchTarget;
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, { flexBasis: sideWidth }]}>
         <IconButton
           icon={DISMISS_ICONS[dismissVariant]}
           accessibilityLabel={t(`common.${dismissVariant}`)}
@@ -47,14 +49,14 @@ export function ScreenHeader({
       >
         {title}
       </Typography>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions, { flexBasis: sideWidth }]}>{actions}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  side: { flexDirection: 'row', flexGrow: 1, flexBasis: 2 * sizes.touchTarget },
+  side: { flexDirection: 'row', flexGrow: 1 },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
