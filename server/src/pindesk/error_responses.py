@@ -3,6 +3,7 @@
 import logging
 from http import HTTPStatus
 
+from asyncpg import InterfaceError, InternalClientError, PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -19,8 +20,8 @@ from pindesk.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
-# SQLAlchemy wraps PostgreSQL's own errors in DBAPIError; socket errors and timeouts stay raw.
-CONNECTION_ERRORS = (OSError, PoolTimeoutError)
+# SQLAlchemy wraps the driver's errors in DBAPIError, except while it sets up a new connection.
+CONNECTION_ERRORS = (OSError, PoolTimeoutError, PostgresError, InterfaceError, InternalClientError)
 
 ERROR_CLASSES_BY_STATUS: dict[int, type[ApiError]] = {
     HTTPStatus.NOT_FOUND: errors.NotFoundError,

@@ -1,6 +1,6 @@
 """Emails that have no delivery attempt left. Their content is never returned."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
@@ -29,7 +29,10 @@ class FailedEmailPage(Schema):
 
 
 class FailedEmailSortKey(Schema):
-    created_at: AwareDatetime
+    # An offset can put a valid local time outside the range that converts to UTC.
+    created_at: AwareDatetime = Field(
+        gt=datetime.min.replace(tzinfo=UTC), lt=datetime.max.replace(tzinfo=UTC)
+    )
     id: UUID
 
 
