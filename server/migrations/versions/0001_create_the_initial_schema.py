@@ -368,6 +368,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('booked', 'checkedIn')"),
     )
     op.create_index(
+        op.f("ix_bookings_date_desk_id"),
+        "bookings",
+        ["date", "desk_id"],
+        postgresql_include=["status", "location_id", "floor_id"],
+    )
+    op.create_index(
         op.f("ix_bookings_date_floor_id"), "bookings", ["date", "floor_id"], unique=False
     )
     op.create_index(op.f("ix_bookings_group_id"), "bookings", ["group_id"], unique=False)
@@ -390,9 +396,16 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "desk_id", name=op.f("pk_favorite_desks")),
     )
+    op.create_table(
+        "weekday_changes",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("previous_weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.PrimaryKeyConstraint("date", name=op.f("pk_weekday_changes")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("weekday_changes")
     op.drop_table("favorite_desks")
     op.drop_table("desk_day_locks")
     op.drop_table("bookings")
