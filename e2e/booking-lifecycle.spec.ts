@@ -1,10 +1,20 @@
+import type { Schema } from '../src/types/api';
 import { colleague, employee } from './support/accounts';
 import { tapButton, tapDesk } from './support/book-screen';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { bookDesks, listSampleDesks, openFirstBooking, openTab } from './support/own-bookings';
 import type { ServerControls } from './support/server-controls';
 
 const TEN_MINUTES_BEFORE_START = '2027-01-11T08:50:00Z';
+
+/** `bookedDesk` is A-01, which the employee has booked for today from 09:00. */
+const test = base.extend<{ bookedDesk: Schema<'AdminDesk'> }>({
+  async bookedDesk({ adminApi, employeeApi }, provide) {
+    const [desk] = await listSampleDesks(adminApi);
+    await bookDesks(employeeApi, [desk]);
+    await provide(desk);
+  },
+});
 
 async function listSubjects(server: ServerControls) {
   const messages = await server.listMessages(employee.email);
@@ -16,10 +26,8 @@ test('acceptance check 8: cancelling frees the desk and sends an email', async (
   openApp,
   server,
   adminApi,
-  employeeApi,
+  bookedDesk,
 }) => {
-  const [desk] = await listSampleDesks(adminApi);
-  await bookDesks(employeeApi, [desk]);
   await openApp(employee);
   await openTab(page, 'My bookings');
   await openFirstBooking(page);
@@ -31,7 +39,7 @@ test('acceptance check 8: cancelling frees the desk and sends an email', async (
   await expect(
     page.getByRole('button', { name: /^Desk A-01.*11 January.*Cancelled/ }),
   ).toBeVisible();
-  expect(await bookDesks(adminApi, [desk])).toMatchObject([{ status: 201 }]);
+  expect(await bookDesks(adminApi, [bookedDesk])).toMatchObject([{ status: 201 }]);
   expect(await listSubjects(server)).toContain('Cancelled: Desk A-01 on Mon 11 January');
 });
 
@@ -42,17 +50,17 @@ test('acceptance check 9: only the booked desk’s code checks in', async ({
   server,
   adminApi,
   employeeApi,
+  bookedDesk,
 }) => {
-  const [desk, otherDesk] = await listSampleDesks(adminApi);
-  await bookDesks(employeeApi, [desk]);
+  const [, otherDesk] = await listSampleDesks(adminApi);
   await server.freezeClock(TEN_MINUTES_BEFORE_START);
   await openApp(employee);
   await openTab(page, 'My bookings');
   await tapButton(page, 'Check in');
 
   await phone.scanCode(otherDesk.qrToken);
-  await expect(page.getByText('This is not your booked desk')).toBeVisible();
-  await phone.scanCode(desk.qrToken);
+  await expect(page.getByText('This is not your booked bookedDesk')).toBeVisible();
+  await phone.scanCode(bookedDesk.qrToken);
 
   await expect(page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
   expect(await employeeApi('get', '/bookings/mine')).toMatchObject({
@@ -66,11 +74,8 @@ test('acceptance check 10: a missed check-in frees the slot', async ({
   openApp,
   server,
   adminApi,
-  employeeApi,
+  bookedDesk,
 }) => {
-  const [desk] = await listSampleDesks(adminApi);
-  await bookDesks(employeeApi, [desk]);
-
   await server.freezeClock('2027-01-11T09:31:00Z');
   await server.runJobs();
 
@@ -78,7 +83,9 @@ test('acceptance check 10: a missed check-in frees the slot', async ({
   await openTab(page, 'My bookings');
   await openTab(page, 'Past');
   await expect(page.getByRole('button', { name: /^Desk A-01.*11 January.*No-show/ })).toBeVisible();
-  expect(await bookDesks(adminApi, [desk], { start: '09:45' })).toMatchObject([{ status: 201 }]);
+  expect(await bookDesks(adminApi, [bookedDesk], { start: '09:45' })).toMatchObject([
+    { status: 201 },
+  ]);
 });
 
 test('acceptance check 12: offline shows saved data and disables Book and Cancel', async ({
@@ -111,11 +118,8 @@ test('checking in takes one tap and a scan from launch, with one request', async
   openApp,
   phone,
   server,
-  adminApi,
-  employeeApi,
+  bookedDesk,
 }) => {
-  const [desk] = await listSampleDesks(adminApi);
-  await bookDesks(employeeApi, [desk]);
   await server.freezeClock(TEN_MINUTES_BEFORE_START);
   const counts = { taps: 0, requests: 0 };
   await page.exposeFunction('countTap', () => (counts.taps += 1));
@@ -123,8 +127,8 @@ test('checking in takes one tap and a scan from launch, with one request', async
   page.on('request', request => (counts.requests += Number(request.url().endsWith('/checkin'))));
   await openApp(employee);
 
-  await tapButton(page, 'Scan a desk');
-  await phone.scanCode(desk.qrToken);
+  await tapButton(page, 'Scan a bookedDesk');
+  await phone.scanCode(bookedDesk.qrToken);
 
   await expect(page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
   expect(counts).toEqual({ taps: 1, requests: 1 });

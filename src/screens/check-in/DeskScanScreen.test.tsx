@@ -162,17 +162,18 @@ describe('the camera', () => {
 });
 
 describe('manual entry', () => {
-  it.each(['undetermined', 'denied', 'unavailable'] as const)(
-    'checks in while the camera is %s',
-    async cameraStatus => {
-      await renderScanner({ cameraStatus });
+  it.each([
+    ['undetermined', 'Or type the desk code'],
+    ['denied', 'Or type the desk code'],
+    ['unavailable', 'Desk code'],
+  ] as const)('checks in while the camera is %s', async (cameraStatus, fieldLabel) => {
+    await renderScanner({ cameraStatus });
 
-      await enterText('Or type the desk code', DESK_CODES['A-01']);
-      await pressButton('Check in');
+    await enterText(fieldLabel, DESK_CODES['A-01']);
+    await pressButton('Check in');
 
-      expect(screen.getByRole('heading', { name: 'Checked in' })).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByRole('heading', { name: 'Checked in' })).toBeOnTheScreen();
+  });
 
   it('ignores case, spaces and hyphens', async () => {
     await renderScanner();

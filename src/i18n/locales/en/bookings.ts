@@ -69,7 +69,7 @@ export const bookings = {
   },
   reschedule: {
     action: 'Change time',
-    subtitle: 'Running late? Move the start to keep your desk.',
+    subtitle: 'Running late? Move the start.',
     checkedInSubtitle: 'Stay longer or finish earlier.',
     submit: 'Change to {{timeRange}}',
     deskTaken: 'Someone else has this desk for part of that time.',
