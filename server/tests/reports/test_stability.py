@@ -3,9 +3,8 @@
 import pytest
 from sqlalchemy import delete, update
 
-from pindesk.models import BookingStatus, Desk, Floor, Location, User
-from pindesk.organization.settings import load_settings
-from pindesk.organization.weekday_history import record_weekday_change
+from pindesk.models import BookingStatus, Desk, User
+from tests.defaults import TODAY
 from tests.reports.api import FRIDAY, get_report
 
 
@@ -17,10 +16,11 @@ def original_report(admin_client, desk, create_booking):
 
 
 @pytest.fixture
-def set_weekdays(database, clock, update_settings):
+def set_weekdays(admin_client):
     def update_weekdays(weekdays):
-        database.run(record_weekday_change, settings=database.run(load_settings), now=clock.now())
-        update_settings(bookable_weekdays=weekdays)
+        admin_client.patch(
+            "/admin/settings", json={"bookableWeekdays": weekdays}
+        ).raise_for_status()
 
     return update_weekdays
 
@@ -31,9 +31,8 @@ def test_desk_added_later_changes_nothing(admin_client, original_report, create_
     assert get_report(admin_client) == original_report
 
 
-def test_archiving_a_location_changes_nothing(admin_client, original_report, database, clock):
-    for model in (Desk, Floor, Location):
-        database.execute(update(model).values(archived_at=clock.now()))
+def test_deleting_a_location_changes_nothing(admin_client, original_report, location):
+    admin_client.delete(f"/admin/locations/{location.id}").raise_for_status()
 
     assert get_report(admin_client) == original_report
 
@@ -62,6 +61,12 @@ def test_two_weekday_changes_on_one_date_change_nothing(
     set_weekdays([2])
 
     assert get_report(admin_client) == original_report
+
+
+def test_new_bookable_weekdays_apply_from_the_date_of_the_change(admin_client, desk, set_weekdays):
+    set_weekdays([2, 3, 4, 5])
+
+    assert get_report(admin_client, startDate=TODAY, endDate=TODAY)["availableDeskDays"] == 0
 
 
 def test_deleting_the_user_changes_nothing(admin_client, original_report, database, employee):

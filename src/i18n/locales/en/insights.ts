@@ -70,7 +70,7 @@ export const insights = {
   },
   heatMap: {
     title: 'Heat map',
-    open: 'Show heat map on the plan',
+    description: 'Desk use on the plan',
     floor: 'Floor',
     hint: 'Tap a desk to see its figure',
     deskDays_one: 'Used on {{occupiedDayCount}} of {{count}} open day',

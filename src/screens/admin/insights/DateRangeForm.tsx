@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { DateTimeRow } from '../../../components/inputs/DateTimeRow';
 import { FieldMessage } from '../../../components/inputs/FieldMessage';
 import { ListGroup } from '../../../components/lists/ListGroup';
-import { ListRow } from '../../../components/lists/ListRow';
-import { usePlatform } from '../../../platform/platform-context';
 import { formatDate } from '../../../utils/date-formats';
 import { validateDateRange, type DateRange } from './report-periods';
 
@@ -22,7 +21,6 @@ export function DateRangeForm({
   onSubmit,
 }: DateRangeFormProps): ReactElement {
   const { t } = useTranslation();
-  const { DateTimePicker } = usePlatform();
   const [range, setRange] = useState(initialRange);
   const errorCode = validateDateRange(range);
 
@@ -30,19 +28,14 @@ export function DateRangeForm({
     <>
       <ListGroup>
         {FIELDS.map(field => (
-          <ListRow
+          <DateTimeRow
             key={field}
             title={t(`insights.dates.${field}`)}
-            trailing={
-              <DateTimePicker
-                mode="date"
-                value={range[field]}
-                formattedValue={formatDate(range[field], 'dayMonthYear')}
-                accessibilityLabel={t(`insights.dates.${field}`)}
-                maximumDate={maximumDate}
-                onChange={date => setRange({ ...range, [field]: date })}
-              />
-            }
+            mode="date"
+            value={range[field]}
+            formattedValue={formatDate(range[field], 'dayMonthYear')}
+            maximumDate={maximumDate}
+            onChange={date => setRange({ ...range, [field]: date })}
           />
         ))}
       </ListGroup>

@@ -1,50 +1,53 @@
-import MapIcon from 'lucide-react-native/icons/map';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { Divider } from '../../../components/lists/Divider';
-import { ListRow } from '../../../components/lists/ListRow';
+import { spacing } from '../../../themes/dimensions';
 import type { Schema } from '../../../types/api';
 import { DeskRankingRow } from './DeskRankingRow';
 
 const RANKINGS = ['mostUsedDesks', 'leastUsedDesks'] as const;
 
+type Ranking = (typeof RANKINGS)[number];
+
 interface DeskRankingProps {
   report: Schema<'OccupancyReport'>;
-  onOpenHeatMap(target: { floorId: string; deskId?: string }): void;
+  hasFloorNames: boolean;
+  onPressDesk(desk: Schema<'DeskOccupancy'>): void;
 }
 
-export function DeskRanking({ report, onOpenHeatMap }: DeskRankingProps): ReactElement {
+export function DeskRanking({
+  report,
+  hasFloorNames,
+  onPressDesk,
+}: DeskRankingProps): ReactElement {
   const { t } = useTranslation();
-  const [ranking, setRanking] = useState<(typeof RANKINGS)[number]>('mostUsedDesks');
-  const [mostUsedDesk] = report.mostUsedDesks;
-  const isFloorReport = report.floorDesks.length > 0;
+  const [ranking, setRanking] = useState<Ranking>('mostUsedDesks');
 
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<Ranking>
         options={RANKINGS.map(value => ({ value, label: t(`insights.ranking.${value}`) }))}
         value={ranking}
-        onChange={value => setRanking(value)}
+        onChange={setRanking}
       />
-      {report[ranking].map(desk => (
-        <Fragment key={desk.id}>
-          <DeskRankingRow
-            desk={desk}
-            hasFloorName={!isFloorReport}
-            onPress={() => onOpenHeatMap({ floorId: desk.floorId, deskId: desk.id })}
-          />
-          <Divider />
-        </Fragment>
-      ))}
-      {mostUsedDesk && (
-        <ListRow
-          icon={MapIcon}
-          title={t('insights.heatMap.open')}
-          hasChevron
-          onPress={() => onOpenHeatMap({ floorId: mostUsedDesk.floorId })}
-        />
-      )}
+      <View style={styles.rows}>
+        {report[ranking].map((desk, index) => (
+          <Fragment key={desk.id}>
+            {index > 0 && <Divider />}
+            <DeskRankingRow
+              desk={desk}
+              hasFloorName={hasFloorNames}
+              onPress={() => onPressDesk(desk)}
+            />
+          </Fragment>
+        ))}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { paddingVertical: spacing.xs },
+});

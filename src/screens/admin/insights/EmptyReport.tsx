@@ -3,18 +3,17 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import type { Schema } from '../../../types/api';
 
 const ICONS = { noDesks: CalendarOff, noBookings: ChartColumn };
 
 interface EmptyReportProps {
-  report: Schema<'OccupancyReport'>;
+  availableDeskDays: number;
 }
 
-/** Says why `report` has no bookings. */
-export function EmptyReport({ report }: EmptyReportProps): ReactElement {
+/** Says why a report has no bookings. */
+export function EmptyReport({ availableDeskDays }: EmptyReportProps): ReactElement {
   const { t } = useTranslation();
-  const reason = report.availableDeskDays === 0 ? 'noDesks' : 'noBookings';
+  const reason = availableDeskDays === 0 ? 'noDesks' : 'noBookings';
 
   return (
     <EmptyState

@@ -36,7 +36,13 @@ export function HeatLegend({ desks }: HeatLegendProps): ReactElement {
             <Typography variant="tab" numberOfLines={1} adjustsFontSizeToFit>
               {range}
             </Typography>
-            <Typography variant="tab" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            <Typography
+              variant="tab"
+              color="textMuted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.count}
+            >
               {deskCount}
             </Typography>
           </View>
@@ -48,6 +54,7 @@ export function HeatLegend({ desks }: HeatLegendProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   legend: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  count: { letterSpacing: -0.4 },
   band: { flex: 1, alignItems: 'center' },
   swatch: {
     alignSelf: 'stretch',

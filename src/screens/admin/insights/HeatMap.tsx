@@ -40,7 +40,7 @@ export function HeatMap({ floor, floorName, period, initialDeskId }: HeatMapProp
     return <QueryFallback query={reportQuery} skeleton={<HeatMapSkeleton />} />;
   }
   if (report.bookedDeskDays === 0) {
-    return <EmptyReport report={report} />;
+    return <EmptyReport availableDeskDays={report.availableDeskDays} />;
   }
   return (
     <View style={[styles.heatMap, { paddingBottom }]}>

@@ -54,7 +54,7 @@ it('keeps the dates that were chosen in Insights', async () => {
   await pressButton('Dates: Last 4 weeks');
   await pressControl('radio', /Last 7 days/);
 
-  await pressButton('Show heat map on the plan');
+  await pressButton(/^Heat map/);
 
   expect(api.requests.map(request => request.query)).toContainEqual({
     floorId: 'london-floor-2',

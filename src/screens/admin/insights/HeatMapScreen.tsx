@@ -11,7 +11,7 @@ import { HeatMap } from './HeatMap';
 import { HeatMapSkeleton } from './HeatMapSkeleton';
 import { ReportFilters } from './ReportFilters';
 import type { ReportPeriod } from './report-periods';
-import { listFloorScopes } from './report-scopes';
+import { findFirstFloor, listFloorScopes } from './report-scopes';
 
 type HeatMapScreenProps = StaticScreenProps<{
   floorId: string;
@@ -32,7 +32,7 @@ export function HeatMapScreen({ route: { params } }: HeatMapScreenProps): ReactE
     }
     const scopes = locations.flatMap(listFloorScopes);
     const scope = scopes.find(({ value }) => value === floorId);
-    const floor = locations.flatMap(({ floors }) => floors).find(({ id }) => id === floorId);
+    const floor = findFirstFloor(locations, { floorId });
     if (!scope || !floor) {
       return (
         <EmptyState

@@ -60,7 +60,7 @@ export function HeatMapSummary({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingVertical: spacing.md },
+  card: { gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
 });

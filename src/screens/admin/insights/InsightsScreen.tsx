@@ -37,7 +37,13 @@ export function InsightsScreen(): ReactElement {
         onChangePeriod={setPeriod}
       />
       {reportQuery.data ? (
-        <ReportContent report={reportQuery.data} period={period} range={range} />
+        <ReportContent
+          report={reportQuery.data}
+          locations={locations}
+          scope={scope}
+          period={period}
+          range={range}
+        />
       ) : (
         <QueryFallback query={reportQuery} skeleton={<ReportSkeleton />} />
       )}

@@ -8,27 +8,42 @@ import { spacing } from '../../../themes/dimensions';
 import type { Schema } from '../../../types/api';
 import { DeskRanking } from './DeskRanking';
 import { EmptyReport } from './EmptyReport';
+import { HeatMapCard } from './HeatMapCard';
 import { MetricSheet, type Metric } from './MetricSheet';
 import { RateTiles } from './RateTiles';
 import { ReportCard } from './ReportCard';
 import { WeekdayChart } from './WeekdayChart';
 import { formatDateRange, type DateRange, type ReportPeriod } from './report-periods';
+import { findFirstFloor, type ReportScope } from './report-scopes';
 
 interface ReportContentProps {
   report: Schema<'OccupancyReport'>;
+  locations: Schema<'AdminLocation'>[];
+  scope: ReportScope;
   period: ReportPeriod;
   range: DateRange;
 }
 
-export function ReportContent({ report, period, range }: ReportContentProps): ReactElement {
+export function ReportContent({
+  report,
+  locations,
+  scope,
+  period,
+  range,
+}: ReportContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [explainedMetric, setExplainedMetric] = useState<Metric | null>(null);
 
-  if (report.bookedDeskDays === 0) {
-    return <EmptyReport report={report} />;
+  function openHeatMap(floorId: string, deskId?: string): void {
+    navigation.navigate('HeatMap', { floorId, deskId, period });
   }
 
+  if (report.bookedDeskDays === 0) {
+    return <EmptyReport availableDeskDays={report.availableDeskDays} />;
+  }
+
+  const firstFloor = findFirstFloor(locations, scope.filter);
   const coverage = [formatDateRange(range), t('common.deskCount', { count: report.deskCount })];
 
   return (
@@ -41,10 +56,14 @@ export function ReportContent({ report, period, range }: ReportContentProps): Re
         <ReportCard metric="weekdays" onExplain={setExplainedMetric}>
           <WeekdayChart weekdays={report.weekdays} />
         </ReportCard>
+        {firstFloor && (
+          <HeatMapCard floor={firstFloor} onPress={() => openHeatMap(firstFloor.id)} />
+        )}
         <ReportCard metric="desks" onExplain={setExplainedMetric}>
           <DeskRanking
             report={report}
-            onOpenHeatMap={target => navigation.navigate('HeatMap', { ...target, period })}
+            hasFloorNames={scope.filter.floorId === undefined}
+            onPressDesk={desk => openHeatMap(desk.floorId, desk.id)}
           />
         </ReportCard>
       </View>

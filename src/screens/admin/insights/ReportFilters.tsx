@@ -29,14 +29,12 @@ export function ReportFilters({
 
   return (
     <View style={styles.filters}>
-      <View style={styles.scope}>
-        <Chip
-          label={scope.label}
-          accessibilityLabel={`${scopeTitle}: ${scope.fullName}`}
-          trailingIcon={ChevronDown}
-          onPress={() => setIsScopeSheetOpen(true)}
-        />
-      </View>
+      <Chip
+        label={scope.label}
+        accessibilityLabel={`${scopeTitle}: ${scope.fullName}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsScopeSheetOpen(true)}
+      />
       <PeriodChip period={period} onChange={onChangePeriod} />
       <OptionSheet
         isOpen={isScopeSheetOpen}
@@ -53,9 +51,9 @@ export function ReportFilters({
 const styles = StyleSheet.create({
   filters: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  scope: { flexDirection: 'row', maxWidth: '55%' },
 });

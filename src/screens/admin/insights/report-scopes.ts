@@ -48,3 +48,13 @@ export function listReportScopes(locations: AdminLocation[]): ReportScope[] {
   ]);
   return [buildOrganizationScope(), ...locationScopes];
 }
+
+export function findFirstFloor(
+  locations: AdminLocation[],
+  { locationId, floorId }: ReportScope['filter'],
+): Schema<'AdminFloor'> | undefined {
+  return locations
+    .filter(location => locationId === undefined || location.id === locationId)
+    .flatMap(location => location.floors)
+    .find(floor => floorId === undefined || floor.id === floorId);
+}
