@@ -7,8 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.models import OrganizationSettings
-from pindesk.models.weekday_change import WeekdayChange
+from pindesk.models import OrganizationSettings, WeekdayChange
 from pindesk.organization.local_time import to_local_date
 
 
