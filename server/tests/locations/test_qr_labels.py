@@ -71,4 +71,5 @@ def test_other_requests_are_answered_while_500_labels_render(admin_client, floor
             admin_client.get("/me")
             response_count += 1
 
+    assert download.result().status_code == 200
     assert response_count > 20

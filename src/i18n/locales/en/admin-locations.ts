@@ -50,4 +50,6 @@ export const adminLocationsErrors = {
   hasActiveBookings_one: 'There’s still {{count}} booking here. Cancel it or wait until it ends.',
   hasActiveBookings_other:
     'There are still {{count}} bookings here. Cancel them or wait until they end.',
+  tooManyLocations: 'You can have up to 500 locations.',
+  tooManyFloors: 'A location can have up to 200 floors.',
 } as const satisfies ErrorTranslations;

@@ -74,6 +74,7 @@ export const floorEditor = {
 
 export const floorEditorErrors = {
   deskLabelTaken: 'Another desk on this floor has that label.',
+  tooManyFloorDesks: 'A floor can have up to 2,000 desks.',
   payloadTooLarge: 'That file is over 25 MB. Choose a smaller one.',
   planEmpty: 'That file is empty. Choose another one.',
   planFormatUnsupported: 'That file isn’t a PDF, PNG, JPEG or WebP.',
