@@ -1,12 +1,7 @@
 import { admin, employee } from './support/accounts';
 import { openAdminScreen, openClosures } from './support/admin-navigation';
-import type { ApiClient } from './support/api-client';
 import { expect, test } from './support/fixtures';
-
-async function fetchLastUpcomingBooking(api: ApiClient) {
-  const { items } = await api('get', '/bookings/mine');
-  return items[items.length - 1];
-}
+import { bookDesks, listSampleDesks } from './support/own-bookings';
 
 test('an administrator changes the hours, time zone and domains', async ({
   page,
@@ -37,32 +32,36 @@ test('an administrator changes the hours, time zone and domains', async ({
 test('a closure emails its reason to the owner of a cancelled booking', async ({
   page,
   openApp,
+  adminApi,
   employeeApi,
   server,
 }) => {
-  const booking = await fetchLastUpcomingBooking(employeeApi);
+  const [desk] = await listSampleDesks(adminApi);
+  await bookDesks(employeeApi, [desk]);
   await openApp(admin);
-  await openClosures(page, booking.locationName);
+  await openClosures(page, 'Riverside House');
 
   await page.getByRole('button', { name: 'Add closure' }).tap();
-  await page.getByLabel('First day').fill(booking.date);
+  await page.getByLabel('Last day').fill('2027-01-12');
   await page.getByLabel('Reason').fill('Burst pipe');
   await page.getByRole('button', { name: 'Continue' }).tap();
   await page.getByRole('button', { name: 'Confirm closure' }).tap();
   await page.getByRole('button', { name: 'Remove Burst pipe' }).waitFor();
 
-  const [email] = await server.listMessages(employee.email);
-  expect(email.text).toContain('Reason: Burst pipe');
+  const emails = await server.listMessages(employee.email);
+  expect(emails.at(-1)?.text).toContain('Reason: Burst pipe');
 });
 
 test('an administrator checks in someone whose sticker is missing', async ({
   page,
   openApp,
+  adminApi,
   employeeApi,
   server,
 }) => {
-  const booking = await fetchLastUpcomingBooking(employeeApi);
-  await server.freezeClock(booking.checkInOpensAt);
+  const [desk] = await listSampleDesks(adminApi);
+  await bookDesks(employeeApi, [desk]);
+  await server.freezeClock('2027-01-11T08:50:00Z');
   await openApp(admin);
   await openAdminScreen(page, 'Bookings');
 
