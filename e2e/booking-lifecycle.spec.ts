@@ -59,7 +59,7 @@ test('acceptance check 9: only the booked desk’s code checks in', async ({
   await tapButton(page, 'Check in');
 
   await phone.scanCode(otherDesk.qrToken);
-  await expect(page.getByText('This is not your booked bookedDesk')).toBeVisible();
+  await expect(page.getByText('This is not your booked desk')).toBeVisible();
   await phone.scanCode(bookedDesk.qrToken);
 
   await expect(page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
@@ -127,7 +127,7 @@ test('checking in takes one tap and a scan from launch, with one request', async
   page.on('request', request => (counts.requests += Number(request.url().endsWith('/checkin'))));
   await openApp(employee);
 
-  await tapButton(page, 'Scan a bookedDesk');
+  await tapButton(page, 'Scan a desk');
   await phone.scanCode(bookedDesk.qrToken);
 
   await expect(page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
