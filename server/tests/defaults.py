@@ -6,6 +6,7 @@ TODAY = "2027-03-01"
 TOMORROW = "2027-03-02"
 PASSWORD = "correct-horse-1"
 PUBLIC_URL = "https://pindesk.example.com"
+SERVER_POOL_SIZE = 4
 
 
 def parse_local_time(value, timezone=TIMEZONE):

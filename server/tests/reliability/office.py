@@ -5,8 +5,8 @@ from datetime import timedelta
 
 from sqlalchemy import delete, select, update
 
-from pindesk.bookings.conditions import IS_ACTIVE
-from pindesk.models import Booking, Desk, DeskDayLock, EmailLog
+from pindesk.bookings.conditions import IS_ACTIVE, has_status
+from pindesk.models import Booking, BookingStatus, Desk, DeskDayLock, EmailLog
 from tests.bookings.api import post_bookings
 from tests.defaults import TODAY, parse_local_time
 from tests.locations.admin_api import patch_desk
@@ -55,7 +55,7 @@ class Office:
         return self._change_booking(step, "transfer")
 
     def release_booking(self, step):
-        return self._change_booking(step, "release")
+        return self._change_booking(step, "release", condition=has_status(BookingStatus.CHECKED_IN))
 
     def disable_desk(self, step):
         return patch_desk(self._admin_client, desk=self._desks[step.desk_indexes[0]], enabled=False)
@@ -69,12 +69,12 @@ class Office:
         self._database.execute(delete(EmailLog))
         self._run_jobs()
 
-    def _change_booking(self, step, route):
-        """Post as the owner of an active booking, if there is one. Each route reads its fields."""
+    def _change_booking(self, step, route, *, condition=IS_ACTIVE):
+        """Post as the owner of a matching booking, if there is one. Each route reads its fields."""
         rows = self._database.execute(
             select(Booking.id, Booking.user_id, Desk.qr_token)
             .join(Desk)
-            .where(IS_ACTIVE)
+            .where(condition)
             .order_by(Booking.date, Booking.start, Desk.label)
         ).all()
         if not rows:

@@ -1,6 +1,8 @@
 """Each operation of the OpenAPI file, with one field at a time set to an extreme value."""
 
 import math
+from collections import defaultdict
+from uuid import uuid4
 
 import pytest
 
@@ -64,3 +66,15 @@ def test_extreme_value_gives_no_server_error(operation, caller_client, valid_req
     ]
 
     assert failed_requests == []
+
+
+def test_admin_operations_refuse_an_employee(employee_client):
+    any_values = defaultdict(uuid4)
+
+    status_codes = {
+        operation.send_request(employee_client, **operation.build_request(any_values)).status_code
+        for operation in OPERATIONS
+        if operation.path.startswith("/admin")
+    }
+
+    assert status_codes == {403}
