@@ -17,7 +17,7 @@ import { PlanScrim } from './PlanScrim';
 import type { PlanFloor, PlanPin } from './floor-plan-types';
 import { useViewportSize } from './useViewportSize';
 
-const DEFAULT_HEIGHT = 200;
+const PREVIEW_HEIGHT = 200;
 const PLAN_WIDTH = 900;
 const MAX_LABEL_WIDTH = 140;
 
@@ -64,7 +64,7 @@ export function DeskPlanPreview({ floor, pin, style }: DeskPlanPreviewProps): Re
 
 const styles = StyleSheet.create({
   preview: {
-    height: DEFAULT_HEIGHT,
+    height: PREVIEW_HEIGHT,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: lightColors.surface,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSmallOfficeApi, tapDesk, toggleDay } from '../../../test/book-interactions';
 import { addBooking } from '../../../test/builders';
-import { advanceTime, pressButton, pressControl } from '../../../test/interactions';
+import { advanceTime, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/render-app';
 
 it.each([
