@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { admin, employee } from './support/accounts';
-import type { ApiClient } from './support/api-client';
+import type { ApiClient } from './support/api-requests';
 import { tapButton } from './support/book-screen';
 import { expect, test } from './support/fixtures';
 import {

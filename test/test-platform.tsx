@@ -87,6 +87,7 @@ export function createTestPlatform(device: TestDevice, httpAdapter: Platform['ht
     hideSplash: jest.fn(),
     openSystemSettings: jest.fn(),
     reportError: jest.fn(),
+    setAppearance: jest.fn(),
     uses24HourClock: () => device.uses24HourClock,
   } satisfies Platform;
 }

@@ -1,10 +1,12 @@
 import { App } from '../../App';
 import { createFakeApi } from '../fake-api/fake-api';
+import { addSampleBookings } from '../fake-api/sample-office';
 import { SwitchPanel } from './SwitchPanel';
 import { createPreviewPlatform } from './preview-platform';
 import { registerPreview } from './register-preview';
 
-const { adapter, switches } = createFakeApi();
+const { adapter, state, switches } = createFakeApi();
+addSampleBookings(state);
 
 registerPreview(
   <>

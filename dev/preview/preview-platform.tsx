@@ -41,6 +41,7 @@ export function createPreviewPlatform(httpAdapter: Platform['httpAdapter']): Pla
     hideSplash() {},
     openSystemSettings: () => console.info('A phone opens its system settings here.'),
     reportError: error => console.error(error),
+    setAppearance() {},
     uses24HourClock,
   };
 }

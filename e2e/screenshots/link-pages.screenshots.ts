@@ -7,7 +7,7 @@ import {
   submitResetPage,
 } from '../support/account-flows';
 import { employee } from '../support/accounts';
-import { createApiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-requests';
 import { test } from '../support/screenshot-fixtures';
 import type { ServerControls } from '../support/server-controls';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import londonFloor2 from '../../dev/floor-plans/london-floor-2.json';
-import type { ApiClient } from './api-client';
+import type { ApiClient } from './api-requests';
 import type { Point } from './gestures';
 
 export const TUESDAY = '2027-01-12';

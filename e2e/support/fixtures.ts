@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { test as base } from '@playwright/test';
 import { TOKEN_KEY } from '../../dev/preview/stand-ins/stores';
 import { admin, employee, type Credentials } from './accounts';
-import { createApiClient, type ApiClient } from './api-client';
+import { createApiClient, type ApiClient } from './api-requests';
 import { START_TIME, createDatabaseName, dropDatabase, restoreDatabase } from './databases';
 import { createPhoneControls, type PhoneControls } from './phone-controls';
 import { createServerControls, type ServerControls } from './server-controls';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Schema } from '../../src/types/api';
-import type { ApiClient } from './api-client';
+import type { ApiClient } from './api-requests';
 
 export const TODAY = '2027-01-11';
 

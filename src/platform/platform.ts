@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
+import type { AppearancePreference } from '../themes/theme';
 
 export type Unsubscribe = () => void;
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
@@ -125,5 +126,7 @@ export interface Platform {
   hideSplash(): void;
   openSystemSettings(): void;
   reportError(error: unknown): void;
+  /** Sets the theme of system controls, such as pickers and the share sheet. */
+  setAppearance(appearance: AppearancePreference): void;
   uses24HourClock(): boolean;
 }

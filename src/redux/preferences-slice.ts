@@ -1,7 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ThemeName } from '../themes/theme';
-
-export type AppearancePreference = ThemeName | 'system';
+import type { AppearancePreference } from '../themes/theme';
 
 /** Settings of this phone, which outlast a session. */
 interface PreferencesState {

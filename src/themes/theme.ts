@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export type ThemeName = 'light' | 'dark';
+export type AppearancePreference = ThemeName | 'system';
 
 const themeColors: Record<ThemeName, Colors> = { light: lightColors, dark: darkColors };
 

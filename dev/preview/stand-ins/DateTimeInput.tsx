@@ -1,20 +1,22 @@
 import { useState, type ChangeEvent, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Typography } from '../../../src/components/typography/Typography';
 import type { DateTimePickerProps } from '../../../src/platform/platform';
 import { radius, sizes, spacing } from '../../../src/themes/dimensions';
-import { useColors, useThemeName } from '../../../src/themes/theme';
-import { textStyles } from '../../../src/themes/typography';
+import { createThemedStyles, useThemeName } from '../../../src/themes/theme';
 
 const TIME_STEP_SECONDS = 15 * 60;
 
 export function DateTimeInput({
   mode,
   value,
+  formattedValue,
   accessibilityLabel,
   minimumDate,
   maximumDate,
   onChange,
 }: DateTimePickerProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   const colorScheme = useThemeName();
   // A system picker reports only valid values, but typing passes through invalid ones.
   const [invalidValue, setInvalidValue] = useState<string | null>(null);
@@ -26,29 +28,40 @@ export function DateTimeInput({
     }
   }
 
+  // The input is transparent because the browser formats it in its own locale.
   return (
-    <input
-      required
-      type={mode}
-      aria-label={accessibilityLabel}
-      value={invalidValue ?? value}
-      min={minimumDate}
-      max={maximumDate}
-      step={mode === 'time' ? TIME_STEP_SECONDS : undefined}
-      onChange={handleChange}
-      onBlur={() => setInvalidValue(null)}
-      style={{
-        height: sizes.touchTarget,
-        padding: `0 ${spacing.md}px`,
-        border: `1px solid ${colors.border}`,
-        borderRadius: radius.input,
-        boxSizing: 'border-box',
-        background: colors.inputFill,
-        color: colors.text,
-        colorScheme,
-        fontFamily: textStyles.label.fontFamily,
-        fontSize: textStyles.label.fontSize,
-      }}
-    />
+    <View style={styles.control}>
+      <Typography variant="label">{formattedValue}</Typography>
+      <input
+        required
+        type={mode}
+        aria-label={accessibilityLabel}
+        value={invalidValue ?? value}
+        min={minimumDate}
+        max={maximumDate}
+        step={mode === 'time' ? TIME_STEP_SECONDS : undefined}
+        onChange={handleChange}
+        onBlur={() => setInvalidValue(null)}
+        onClick={event => event.currentTarget.showPicker()}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          width: '100%',
+          opacity: 0,
+          cursor: 'pointer',
+          colorScheme,
+        }}
+      />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  control: {
+    justifyContent: 'center',
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.input,
+    backgroundColor: colors.border,
+  },
+}));

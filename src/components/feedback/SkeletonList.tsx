@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../themes/dimensions';
 import { Card } from '../lists/Card';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 const ROW_COUNT = 4;
 
 export function SkeletonList(): ReactElement {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <SkeletonGroup>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.row}>
           <Skeleton style={styles.tile} />
@@ -22,12 +20,11 @@ export function SkeletonList(): ReactElement {
           <Skeleton style={styles.badge} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tile: { width: 48, height: 48 },
   lines: { flex: 1, gap: spacing.sm },

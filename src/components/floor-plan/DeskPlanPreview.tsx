@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
   preview: {
     height: PREVIEW_HEIGHT,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: lightColors.border,
     borderRadius: radius.card,
     backgroundColor: lightColors.surface,
   },

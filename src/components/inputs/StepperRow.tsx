@@ -56,7 +56,7 @@ export function StepperRow({
       title={title}
       trailing={
         <View style={styles.stepper}>
-          {renderButton(Minus, t('adminOffice.stepper.decrease', { title }), previousStep)}
+          {renderButton(Minus, t('common.stepper.decrease', { title }), previousStep)}
           <Typography
             variant="label"
             align="center"
@@ -65,7 +65,7 @@ export function StepperRow({
           >
             {formatValue(value)}
           </Typography>
-          {renderButton(Plus, t('adminOffice.stepper.increase', { title }), nextStep)}
+          {renderButton(Plus, t('common.stepper.increase', { title }), nextStep)}
         </View>
       }
     />

@@ -58,7 +58,7 @@ export function PagedList<Item extends { id: string }>({
         query.hasNextPage ? (
           <Button
             variant="link"
-            label={t('adminOffice.showMore')}
+            label={t('common.showMore')}
             isLoading={query.isFetchingNextPage}
             onPress={loadNextPage}
           />

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import { usePlatform } from '../../platform/platform-context';
 import { useClientState } from '../../redux/store';
 import { ThemeContext } from '../../themes/theme';
 
@@ -8,9 +9,14 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ children }: ThemeProviderProps): ReactElement {
+  const platform = usePlatform();
   const appearance = useClientState(state => state.preferences.appearance);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = appearance === 'system' ? systemThemeName : appearance;
+
+  useEffect(() => {
+    platform.setAppearance(appearance);
+  }, [appearance, platform]);
 
   return (
     <ThemeContext value={themeName}>

@@ -24,10 +24,10 @@ export function DiscardChangesDialog({ hasChanges }: DiscardChangesDialogProps):
     <ConfirmDialog
       isOpen={blockedAction !== null}
       icon={PencilOff}
-      title={t('adminOffice.discard.title')}
-      description={t('adminOffice.discard.description')}
-      confirmLabel={t('adminOffice.discard.confirm')}
-      dismissLabel={t('adminOffice.discard.dismiss')}
+      title={t('common.discard.title')}
+      description={t('common.discard.description')}
+      confirmLabel={t('common.discard.confirm')}
+      dismissLabel={t('common.discard.dismiss')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

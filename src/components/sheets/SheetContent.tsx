@@ -62,6 +62,6 @@ export function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   section: { gap: spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { useColors } from '../../themes/theme';
 
 /** The distance from the right edge to the centre of the notch. */
@@ -22,6 +22,7 @@ export function TabBarBackground({ height }: TabBarBackgroundProps): ReactElemen
 
   return (
     <Svg width={width} height={height} style={styles.background}>
+      <Rect width={width} height={height} fill={colors.background} />
       <Path d={`${topEdge} V ${height} H 0 Z`} fill={colors.tabBar} />
       <Path d={topEdge} fill="none" stroke={colors.border} />
     </Svg>

@@ -1,6 +1,6 @@
 import { captureException } from '@sentry/react-native';
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import { uses24HourClock } from 'react-native-localize';
@@ -46,6 +46,8 @@ export function createNativePlatform(): Platform {
     hideSplash: () => BootSplash.hide({ fade: true }),
     openSystemSettings: () => Linking.openSettings(),
     reportError: error => captureException(error),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     uses24HourClock,
   };
 }

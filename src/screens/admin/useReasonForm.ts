@@ -3,9 +3,8 @@ import Joi from 'joi';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { TextFieldProps } from '../../components/inputs/TextField';
+import { MAX_REASON_LENGTH } from '../../constants/text-limits';
 import { t } from '../../i18n/i18n';
-
-const MAX_REASON_LENGTH = 200;
 
 /** The reason that an administrator gives for a closure or a cancellation. */
 export const REASON_INPUT: TextFieldProps = {

@@ -1,10 +1,9 @@
 import Joi from 'joi';
+import { MAX_NAME_LENGTH } from '../../constants/text-limits';
 import { t } from '../../i18n/i18n';
 import type { Schema } from '../../types/api';
 import { normalizeMobileNumber } from '../../utils/mobile-numbers';
 import { checkPasswordRules, MAX_PASSWORD_LENGTH } from '../../utils/password-rules';
-
-const MAX_NAME_LENGTH = 100;
 
 const nameSchema = Joi.string()
   .trim()

@@ -193,15 +193,7 @@ export const adminOffice = {
   closures,
   dayBookings,
   failedEmails,
-  showMore: 'Show more',
   reason: { label: 'Reason', required: 'Enter a reason.' },
-  stepper: { decrease: 'Decrease {{title}}', increase: 'Increase {{title}}' },
-  discard: {
-    title: 'Discard your changes?',
-    description: 'They haven’t been saved yet.',
-    confirm: 'Discard',
-    dismiss: 'Keep editing',
-  },
 } as const;
 
 export const adminOfficeErrors = {

@@ -1,5 +1,3 @@
-import type { ErrorTranslations } from '../../error-translations';
-
 export const colleagues = {
   title: 'Who’s in',
   button_zero: 'Who’s in',
@@ -24,5 +22,3 @@ export const colleagues = {
     decline: 'Keep me hidden',
   },
 } as const;
-
-export const colleaguesErrors = {} as const satisfies ErrorTranslations;

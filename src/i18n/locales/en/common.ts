@@ -29,6 +29,14 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashDescription: 'Your bookings are safe. Start again to carry on.',
   crashAction: 'Start again',
+  showMore: 'Show more',
+  stepper: { decrease: 'Decrease {{title}}', increase: 'Increase {{title}}' },
+  discard: {
+    title: 'Discard your changes?',
+    description: 'They haven’t been saved yet.',
+    confirm: 'Discard',
+    dismiss: 'Keep editing',
+  },
 } as const;
 
 export const tabs = {
@@ -50,6 +58,7 @@ export const commonErrors = {
   accountDisabled: 'This account is disabled. Ask your workplace administrator.',
   unauthenticated: 'You’ve been signed out. Please sign in again.',
   forbidden: 'You don’t have access to this.',
+  conflict: 'This has just changed. Please try again.',
   notFound: 'This is no longer available.',
   validationFailed: 'Please check what you entered.',
   rateLimited: 'Too many attempts. Please try again later.',

@@ -3,7 +3,7 @@ import { adminLocations, adminLocationsErrors } from './admin-locations';
 import { adminOffice, adminOfficeErrors } from './admin-office';
 import { bookings, bookingsErrors } from './bookings';
 import { checkIn, checkInErrors } from './check-in';
-import { colleagues, colleaguesErrors } from './colleagues';
+import { colleagues } from './colleagues';
 import { common, commonErrors, tabs, transportErrors } from './common';
 import { deskSelection, deskSelectionErrors } from './desk-selection';
 import { floorEditor, floorEditorErrors } from './floor-editor';
@@ -36,7 +36,6 @@ export const en = {
     ...adminOfficeErrors,
     ...bookingsErrors,
     ...checkInErrors,
-    ...colleaguesErrors,
     ...commonErrors,
     ...deskSelectionErrors,
     ...floorEditorErrors,

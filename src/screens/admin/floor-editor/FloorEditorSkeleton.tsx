@@ -1,30 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Skeleton } from '../../../components/feedback/Skeleton';
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { radius, sizes, spacing } from '../../../themes/dimensions';
 
 export function FloorEditorSkeleton(): ReactElement {
-  const { t } = useTranslation();
-  const paddingBottom = useBottomInset();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.content, { paddingBottom }]}
-    >
+    <SkeletonGroup>
       <Skeleton style={styles.hint} />
       <Skeleton style={styles.plan} />
       <Skeleton style={styles.toolbar} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   hint: { alignSelf: 'center', width: '70%', height: spacing.lg },
   plan: { flex: 1, borderRadius: radius.card },
   toolbar: { height: sizes.touchTarget, borderRadius: radius.pill },

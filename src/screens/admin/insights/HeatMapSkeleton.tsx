@@ -1,29 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Skeleton } from '../../../components/feedback/Skeleton';
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { radius, spacing } from '../../../themes/dimensions';
 
 export function HeatMapSkeleton(): ReactElement {
-  const { t } = useTranslation();
-  const paddingBottom = useBottomInset();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.heatMap, { paddingBottom }]}
-    >
+    <SkeletonGroup>
       <Skeleton style={styles.plan} />
       <Skeleton style={styles.summary} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  heatMap: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   plan: { flex: 1, borderRadius: radius.card },
   summary: { height: 122, borderRadius: radius.card },
 });

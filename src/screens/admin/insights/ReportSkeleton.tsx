@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { radius, spacing } from '../../../themes/dimensions';
 
 export function ReportSkeleton(): ReactElement {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.report}>
+    <SkeletonGroup>
       <Skeleton style={styles.caption} />
       <View style={styles.tiles}>
         <Skeleton style={styles.tile} />
@@ -17,12 +15,11 @@ export function ReportSkeleton(): ReactElement {
       </View>
       <Skeleton style={styles.chart} />
       <Skeleton style={styles.ranking} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  report: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, overflow: 'hidden' },
   caption: { width: '55%', height: 16 },
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1, height: 66, borderRadius: radius.card },
