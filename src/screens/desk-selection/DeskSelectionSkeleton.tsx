@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { SkeletonGroup } from '../../components/feedback/SkeletonGroup';
-import { radius, sizes, spacing } from '../../themes/dimensions';
+import { radius, sizes } from '../../themes/dimensions';
 
 interface DeskSelectionSkeletonProps {
   hasHeader?: boolean;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
-import { radius, spacing } from '../../../themes/dimensions';
+import { radius } from '../../../themes/dimensions';
 
 export function HeatMapSkeleton(): ReactElement {
   return (
