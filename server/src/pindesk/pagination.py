@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from typing import Annotated, TypeVar
 
-from fastapi import Query
+from pydantic import Field
 
 from pindesk.errors import ValidationFailedError
 from pindesk.schemas import Schema
@@ -11,7 +11,7 @@ from pindesk.schemas import Schema
 PAGE_SIZE = 50
 MAX_CURSOR_LENGTH = 1000
 
-Cursor = Annotated[str | None, Query(max_length=MAX_CURSOR_LENGTH)]
+Cursor = Annotated[str | None, Field(max_length=MAX_CURSOR_LENGTH)]
 ItemT = TypeVar("ItemT")
 SortKeyT = TypeVar("SortKeyT", bound=Schema)
 

@@ -2,10 +2,9 @@ from pindesk.auth.pages_router import router as auth_pages_router
 from pindesk.auth.password_router import router as auth_password_router
 from pindesk.auth.registration_router import router as auth_registration_router
 from pindesk.auth.router import router as auth_router
-from pindesk.bookings.admin_router import router as bookings_admin_router
-from pindesk.bookings.change_router import router as bookings_change_router
-from pindesk.bookings.lifecycle_router import router as bookings_lifecycle_router
-from pindesk.bookings.offer_router import router as bookings_offer_router
+from pindesk.bookings.admin.router import router as bookings_admin_router
+from pindesk.bookings.changes.router import router as bookings_changes_router
+from pindesk.bookings.check_in.router import router as bookings_check_in_router
 from pindesk.bookings.router import router as bookings_router
 from pindesk.colleagues.router import router as colleagues_router
 from pindesk.desk_preferences.router import router as desk_preferences_router
@@ -26,9 +25,8 @@ ROUTERS = [
     auth_registration_router,
     auth_router,
     bookings_admin_router,
-    bookings_change_router,
-    bookings_lifecycle_router,
-    bookings_offer_router,
+    bookings_changes_router,
+    bookings_check_in_router,
     bookings_router,
     colleagues_router,
     desk_preferences_router,

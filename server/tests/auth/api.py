@@ -37,10 +37,6 @@ def post_reset(client, token, password=NEW_PASSWORD):
     return client.post("/auth/reset", json={"token": token, "password": password})
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_last_code(sms_sender):
     return re.search(r"\d{6}", sms_sender.messages[-1].text).group()
 

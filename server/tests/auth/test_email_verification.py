@@ -4,7 +4,8 @@ from hashlib import sha256
 from sqlalchemy import select
 
 from pindesk.models import LinkToken
-from tests.auth.api import get_error, post_email_token, post_registration
+from tests.auth.api import post_email_token, post_registration
+from tests.bookings.api import get_error
 from tests.defaults import PASSWORD
 
 

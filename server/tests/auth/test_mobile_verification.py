@@ -3,7 +3,8 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from pindesk.models import OtpSession, User
-from tests.auth.api import get_error, get_last_code, get_wrong_code, post_code, post_registration
+from tests.auth.api import get_last_code, get_wrong_code, post_code, post_registration
+from tests.bookings.api import get_error
 from tests.concurrency import run_concurrently
 
 

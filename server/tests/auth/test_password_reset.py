@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import update
 
 from pindesk.models import User, UserStatus
-from tests.auth.api import NEW_PASSWORD, get_error, post_reset, post_reset_request, post_sign_in
+from tests.auth.api import NEW_PASSWORD, post_reset, post_reset_request, post_sign_in
+from tests.bookings.api import get_error
 from tests.concurrency import run_concurrently
 from tests.defaults import PASSWORD
 

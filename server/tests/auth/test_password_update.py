@@ -1,4 +1,5 @@
-from tests.auth.api import NEW_PASSWORD, get_error, post_reset, post_sign_in
+from tests.auth.api import NEW_PASSWORD, post_reset, post_sign_in
+from tests.bookings.api import get_error
 from tests.defaults import PASSWORD
 
 

@@ -7,7 +7,6 @@ from pindesk.auth import passwords
 from pindesk.models import User, UserStatus
 from tests.auth.api import (
     NEW_PASSWORD,
-    get_error,
     get_last_code,
     post_code,
     post_email_token,
@@ -16,6 +15,7 @@ from tests.auth.api import (
     post_reset_request,
     post_sign_in,
 )
+from tests.bookings.api import get_error
 from tests.concurrency import run_concurrently
 
 

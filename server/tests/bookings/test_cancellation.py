@@ -1,8 +1,7 @@
 import pytest
 
 from pindesk.models import BookingStatus
-from tests.bookings.api import get_desk_availability, get_error, post_booking
-from tests.bookings.lifecycle_api import post_cancel
+from tests.bookings.api import get_desk_availability, get_error, post_booking, post_cancel
 from tests.concurrency import run_concurrently
 from tests.defaults import TODAY, parse_local_time
 

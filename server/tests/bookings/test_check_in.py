@@ -1,8 +1,7 @@
 import pytest
 
 from pindesk.models import BookingStatus
-from tests.bookings.api import get_error
-from tests.bookings.lifecycle_api import post_cancel, post_check_in
+from tests.bookings.api import get_error, post_cancel, post_check_in
 from tests.concurrency import run_concurrently
 from tests.defaults import TODAY, parse_local_time
 

@@ -4,8 +4,7 @@ from uuid import uuid4
 import pytest
 
 from pindesk.models import BookingStatus
-from tests.bookings.api import get_error
-from tests.bookings.lifecycle_api import post_scan_check_in
+from tests.bookings.api import get_error, post_scan_check_in
 from tests.defaults import TODAY, TOMORROW, parse_local_time
 
 

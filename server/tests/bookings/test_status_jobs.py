@@ -2,8 +2,13 @@ import pytest
 
 from pindesk.bookings.status_jobs import mark_no_shows
 from pindesk.models import BookingStatus
-from tests.bookings.api import get_error, list_own_bookings, post_booking
-from tests.bookings.lifecycle_api import get_booking_status, post_check_in
+from tests.bookings.api import (
+    get_booking_status,
+    get_error,
+    list_own_bookings,
+    post_booking,
+    post_check_in,
+)
 from tests.concurrency import run_concurrently
 from tests.defaults import TIMEZONE, TODAY, parse_local_time
 

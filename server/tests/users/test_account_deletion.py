@@ -1,7 +1,8 @@
 from sqlalchemy import select
 
 from pindesk.models import Booking, BookingStatus, EmailLog, User, UserRole, UserStatus
-from tests.auth.api import get_error, post_registration
+from tests.auth.api import post_registration
+from tests.bookings.api import get_error
 from tests.concurrency import run_concurrently
 from tests.defaults import PASSWORD
 

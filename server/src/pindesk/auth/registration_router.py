@@ -18,11 +18,11 @@ from pindesk.auth.schemas import (
     OtpRequest,
     RegistrationRequest,
     SessionResponse,
+    User,
     VerificationStatus,
 )
 from pindesk.auth.verification_status import load_verification_status
 from pindesk.dependencies import Context, DatabaseSession, Now
-from pindesk.users.schemas import User
 
 router = APIRouter(tags=["auth"])
 

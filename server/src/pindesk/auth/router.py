@@ -3,11 +3,10 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from pindesk.auth.dependencies import CurrentAuthentication
-from pindesk.auth.schemas import SessionResponse, SignInRequest
+from pindesk.auth.schemas import SessionResponse, SignInRequest, User
 from pindesk.auth.sessions import create_user_session, delete_user_session
 from pindesk.auth.sign_in import authenticate_credentials
 from pindesk.dependencies import DatabaseSession, Now
-from pindesk.users.schemas import User
 
 router = APIRouter(tags=["auth"])
 

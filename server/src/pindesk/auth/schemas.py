@@ -1,10 +1,25 @@
+from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
 from pydantic import Field
 
 from pindesk.auth.field_types import MobileNumber, NewPassword, OtpCode, Password, Token
+from pindesk.models import UserRole, UserStatus
 from pindesk.schemas import EmailAddress, Name, Schema
-from pindesk.users.schemas import User
+
+
+class User(Schema):
+    id: UUID
+    name: str
+    email: str
+    mobile: str
+    email_verified: bool
+    mobile_verified: bool
+    role: UserRole
+    status: UserStatus
+    visible_to_colleagues: bool | None = Field(description="Null until the user has answered.")
+    created_at: datetime
 
 
 class SignInRequest(Schema):

@@ -7,13 +7,7 @@ from pindesk.bookings import errors
 from pindesk.bookings.check_in_window import get_check_in_window
 from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus, OrganizationSettings
 from pindesk.organization.local_time import to_instant, to_local_date
-
-TIME_STEP_MINUTES = 15
-MINUTES_PER_HOUR = 60
-
-
-def to_minute_of_day(value: time) -> int:
-    return value.hour * MINUTES_PER_HOUR + value.minute
+from pindesk.organization.time_steps import TIME_STEP_MINUTES, to_minute_of_day
 
 
 def validate_end_after_start(*, start: time, end: time) -> None:

@@ -5,9 +5,9 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from pindesk.auth.dependencies import ActiveUser
+from pindesk.auth.schemas import User
 from pindesk.colleagues import bookings, directory, favorites, schemas
 from pindesk.dependencies import DatabaseSession
-from pindesk.users.schemas import User
 
 router = APIRouter(tags=["colleagues"])
 

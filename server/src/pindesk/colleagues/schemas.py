@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from pindesk.pagination import MAX_CURSOR_LENGTH
+from pindesk.pagination import Cursor
 from pindesk.schemas import Schema, SearchText, TimeOfDay
 
 
@@ -13,7 +13,7 @@ class VisibilityRequest(Schema):
 
 class ColleagueQuery(Schema):
     search: SearchText = Field(default="", description="Words of a name, in any case or order.")
-    cursor: str | None = Field(default=None, max_length=MAX_CURSOR_LENGTH)
+    cursor: Cursor = None
 
 
 class ColleagueBookingQuery(ColleagueQuery):

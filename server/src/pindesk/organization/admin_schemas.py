@@ -4,8 +4,8 @@ from typing import Annotated
 from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
-from pindesk.bookings.rules import TIME_STEP_MINUTES
 from pindesk.organization.schemas import BookingRules
+from pindesk.organization.time_steps import TIME_STEP_MINUTES
 from pindesk.schemas import MAX_EMAIL_LENGTH, Name, Schema, TimeOfDay, normalize_email
 
 

@@ -4,10 +4,10 @@ from zoneinfo import available_timezones
 from sqlalchemy import column, select, table
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.rules import to_minute_of_day
 from pindesk.models import OrganizationSettings
 from pindesk.organization import errors
 from pindesk.organization.admin_schemas import SettingsUpdate
+from pindesk.organization.time_steps import to_minute_of_day
 from pindesk.organization.weekday_history import record_weekday_change
 
 # PostgreSQL reads a name without a region, such as CET, as a fixed offset with no summer time.

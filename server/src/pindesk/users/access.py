@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pindesk.auth.sessions import delete_user_sessions
 from pindesk.bookings.deactivation import cancel_bookings
 from pindesk.bookings.locks import lock_users
-from pindesk.errors import ConflictError, NotFoundError
+from pindesk.errors import NotFoundError
 from pindesk.models import (
     Booking,
     CancellationReason,
@@ -18,11 +18,8 @@ from pindesk.models import (
     UserStatus,
 )
 from pindesk.users.admin_schemas import UserAccessUpdate
+from pindesk.users.errors import UnverifiedUserPromotionError
 from pindesk.users.last_admin import lock_user_unless_last_admin
-
-
-class UnverifiedUserPromotionError(ConflictError):
-    code = "unverifiedUserPromotion"
 
 
 def is_verified(user: User) -> bool:

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from pindesk.models import UserRole, UserStatus
-from pindesk.pagination import MAX_CURSOR_LENGTH
+from pindesk.pagination import Cursor
 from pindesk.schemas import Schema, SearchText
 
 
@@ -20,7 +20,7 @@ class UserQuery(Schema):
     search: SearchText = Field(default="", description="Words of the name or the email address.")
     role: UserRole | None = None
     status: UserStatus | None = None
-    cursor: str | None = Field(default=None, max_length=MAX_CURSOR_LENGTH)
+    cursor: Cursor = None
 
 
 class UserPage(Schema):

@@ -3,3 +3,7 @@ from pindesk.errors import ConflictError
 
 class LastAdminError(ConflictError):
     code = "lastAdmin"
+
+
+class UnverifiedUserPromotionError(ConflictError):
+    code = "unverifiedUserPromotion"

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import RowMapping, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.admin_schemas import (
+from pindesk.bookings.admin.schemas import (
     FloorAttendance,
     FloorBooking,
     FloorBookingPage,

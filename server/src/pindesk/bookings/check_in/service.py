@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings import lifecycle_errors
+from pindesk.bookings import errors
 from pindesk.bookings.check_in_window import get_check_in_window
 from pindesk.bookings.emails import BookingEmail, queue_booking_emails
 from pindesk.bookings.locks import lock_own_booking
@@ -24,9 +24,9 @@ class CheckInPhase(Enum):
 
 
 ERROR_CLASSES_BY_PHASE = {
-    CheckInPhase.NOT_YET_OPEN: lifecycle_errors.CheckInTooEarlyError,
-    CheckInPhase.MISSED: lifecycle_errors.CheckInTooLateError,
-    CheckInPhase.INACTIVE: lifecycle_errors.BookingNotActiveError,
+    CheckInPhase.NOT_YET_OPEN: errors.CheckInTooEarlyError,
+    CheckInPhase.MISSED: errors.CheckInTooLateError,
+    CheckInPhase.INACTIVE: errors.BookingNotActiveError,
 }
 
 
@@ -47,26 +47,15 @@ def get_check_in_phase(
 
 
 async def check_in_booking(
-    session: AsyncSession,
-    *,
-    booking_id: UUID,
-    user_id: UUID,
-    scanned_desk_id: UUID,
-    settings: OrganizationSettings,
-    now: datetime,
+    session: AsyncSession, *, booking: Booking, settings: OrganizationSettings, now: datetime
 ) -> None:
-    """A repeat succeeds and sends no second email."""
-    booking = await lock_own_booking(session, booking_id=booking_id, user_id=user_id)
-    if booking.desk_id != scanned_desk_id:
-        raise lifecycle_errors.WrongDeskError(
-            f"desk_id={scanned_desk_id} is not the desk of booking_id={booking_id}"
-        )
+    """Check the locked `booking` in. A repeat succeeds and sends no second email."""
     phase = get_check_in_phase(booking, settings=settings, now=now)
     if phase == CheckInPhase.CHECKED_IN:
         return
     if phase != CheckInPhase.OPEN:
         raise ERROR_CLASSES_BY_PHASE[phase](
-            f"booking_id={booking_id} has phase={phase.name} at now={now}"
+            f"booking_id={booking.id} has phase={phase.name} at now={now}"
         )
 
     booking.status = BookingStatus.CHECKED_IN
@@ -75,8 +64,25 @@ async def check_in_booking(
     await queue_booking_emails(
         session,
         email=CHECK_IN_EMAIL,
-        booking_ids=[booking_id],
+        booking_ids=[booking.id],
         context={"check_in_time": format_time_of_day(local_time)},
         settings=settings,
         now=now,
     )
+
+
+async def check_in_own_booking(
+    session: AsyncSession,
+    *,
+    booking_id: UUID,
+    user_id: UUID,
+    scanned_desk_id: UUID,
+    settings: OrganizationSettings,
+    now: datetime,
+) -> None:
+    booking = await lock_own_booking(session, booking_id=booking_id, user_id=user_id)
+    if booking.desk_id != scanned_desk_id:
+        raise errors.WrongDeskError(
+            f"desk_id={scanned_desk_id} is not the desk of booking_id={booking_id}"
+        )
+    await check_in_booking(session, booking=booking, settings=settings, now=now)

@@ -4,13 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from pindesk.auth.dependencies import CurrentSettings, require_admin
-from pindesk.bookings.admin_actions import cancel_as_admin, check_in_as_admin
-from pindesk.bookings.admin_schemas import (
+from pindesk.bookings.admin.actions import cancel_as_admin, check_in_as_admin
+from pindesk.bookings.admin.floor_listing import get_floor_booking_page
+from pindesk.bookings.admin.schemas import (
     AdminCancellationRequest,
     FloorBookingPage,
     FloorBookingQuery,
 )
-from pindesk.bookings.floor_listing import get_floor_booking_page
 from pindesk.bookings.queries import get_booking_response
 from pindesk.bookings.schemas import Booking
 from pindesk.dependencies import DatabaseSession, Now

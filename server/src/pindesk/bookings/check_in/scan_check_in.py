@@ -7,10 +7,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.check_in import CheckInPhase, check_in_booking, get_check_in_phase
+from pindesk.bookings.check_in.schemas import CheckInResult
+from pindesk.bookings.check_in.service import CheckInPhase, check_in_own_booking, get_check_in_phase
 from pindesk.bookings.conditions import build_end_instant
-from pindesk.bookings.lifecycle_errors import NoBookingError
-from pindesk.bookings.lifecycle_schemas import CheckInResult
+from pindesk.bookings.errors import NoBookingError
 from pindesk.bookings.queries import get_booking_response
 from pindesk.errors import ConflictError
 from pindesk.models import Booking, OrganizationSettings
@@ -70,7 +70,7 @@ async def check_in_at_desk(
         return CheckInResult(booking=None, refusal=NoBookingError.code)
     refusal = None
     try:
-        await check_in_booking(
+        await check_in_own_booking(
             session,
             booking_id=booking.id,
             user_id=user_id,

@@ -5,12 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.check_in import check_in_booking
-from pindesk.bookings.deactivation import cancel_bookings
-from pindesk.bookings.lifecycle_errors import BookingNotActiveError, BookingNotCancellableError
+from pindesk.bookings.changes.cancellation import cancel_booking
+from pindesk.bookings.check_in.service import check_in_booking
 from pindesk.bookings.locks import lock_bookings
 from pindesk.errors import NotFoundError
-from pindesk.models import Booking, BookingStatus, CancellationReason, OrganizationSettings
+from pindesk.models import Booking, CancellationReason, OrganizationSettings
 
 
 async def lock_any_booking(session: AsyncSession, *, booking_id: UUID) -> Booking:
@@ -29,18 +28,14 @@ async def cancel_as_admin(
     now: datetime,
 ) -> Booking:
     booking = await lock_any_booking(session, booking_id=booking_id)
-    await cancel_bookings(
+    await cancel_booking(
         session,
-        condition=Booking.id == booking_id,
+        booking=booking,
         reason=CancellationReason.ADMIN_REQUEST,
         note=note,
         settings=settings,
         now=now,
     )
-    if booking.status != BookingStatus.CANCELLED:
-        raise BookingNotCancellableError(
-            f"booking_id={booking_id} has ended or is not booked: status={booking.status}"
-        )
     return booking
 
 
@@ -49,14 +44,5 @@ async def check_in_as_admin(
 ) -> Booking:
     """The administrator replaces the scan. The check-in window still applies."""
     booking = await lock_any_booking(session, booking_id=booking_id)
-    if booking.user_id is None:
-        raise BookingNotActiveError(f"booking_id={booking_id} has no user")
-    await check_in_booking(
-        session,
-        booking_id=booking_id,
-        user_id=booking.user_id,
-        scanned_desk_id=booking.desk_id,
-        settings=settings,
-        now=now,
-    )
+    await check_in_booking(session, booking=booking, settings=settings, now=now)
     return booking

@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from datetime import datetime, time
 
 from pindesk.bookings.errors import OutsideBookingHoursError
-from pindesk.bookings.rules import MINUTES_PER_HOUR, TIME_STEP_MINUTES, to_minute_of_day
 from pindesk.models import Booking, OrganizationSettings
 from pindesk.organization.local_time import to_local_datetime
+from pindesk.organization.time_steps import MINUTES_PER_HOUR, TIME_STEP_MINUTES, to_minute_of_day
 
 
 def get_offer_start(*, settings: OrganizationSettings, now: datetime) -> time:

@@ -3,7 +3,7 @@ import datetime as dt
 from pydantic import Field
 
 from pindesk.bookings.schemas import Booking
-from pindesk.pagination import MAX_CURSOR_LENGTH
+from pindesk.pagination import Cursor
 from pindesk.schemas import Note, Schema, SearchText
 
 
@@ -15,7 +15,7 @@ class FloorBooking(Booking):
 class FloorBookingQuery(Schema):
     date: dt.date
     search: SearchText = Field(default="", description="Words of the owner's name or desk label.")
-    cursor: str | None = Field(default=None, max_length=MAX_CURSOR_LENGTH)
+    cursor: Cursor = None
 
 
 class FloorAttendance(Schema):

@@ -4,13 +4,30 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from pindesk.auth.dependencies import ActiveUser, CurrentSettings
-from pindesk.bookings import release, rescheduling, transfer
-from pindesk.bookings.change_schemas import RescheduleRequest, TransferRequest
+from pindesk.bookings.changes import cancellation, release, rescheduling, transfer
+from pindesk.bookings.changes.schemas import RescheduleRequest, TransferRequest
 from pindesk.bookings.queries import get_booking_response
 from pindesk.bookings.schemas import Booking
 from pindesk.dependencies import DatabaseSession, Now
 
 router = APIRouter(prefix="/bookings/{booking_id}", tags=["bookings"])
+
+
+@router.post("/cancel")
+async def cancel_booking(
+    booking_id: UUID,
+    user: ActiveUser,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+    now: Now,
+) -> Booking:
+    """Cancel a booking that is `booked` and has not ended."""
+    await cancellation.cancel_own_booking(
+        session, booking_id=booking_id, user_id=user.id, settings=settings, now=now
+    )
+    return await get_booking_response(
+        session, booking_id=booking_id, user_id=user.id, settings=settings
+    )
 
 
 @router.post("/release")

@@ -6,12 +6,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pindesk.bookings.check_in.desk_codes import get_desk_by_qr_token
+from pindesk.bookings.check_in.offers import find_nearest_offer, get_desk_offer, list_floor_offers
+from pindesk.bookings.check_in.schemas import DeskOffer, ScanBookingRequest, ScanOffer
 from pindesk.bookings.creation import book_slot
-from pindesk.bookings.desk_codes import get_desk_by_qr_token
 from pindesk.bookings.emails import BookingEmail, queue_booking_emails
 from pindesk.bookings.locks import lock_users
-from pindesk.bookings.offer_schemas import DeskOffer, ScanBookingRequest, ScanOffer
-from pindesk.bookings.offers import find_nearest_offer, get_desk_offer, list_floor_offers
 from pindesk.bookings.rules import validate_location_open
 from pindesk.bookings.slots import Slot
 from pindesk.errors import ConflictError, ValidationFailedError

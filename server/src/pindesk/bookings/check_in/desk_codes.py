@@ -1,7 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.lifecycle_errors import UnknownDeskCodeError
+from pindesk.bookings.errors import UnknownDeskCodeError
 from pindesk.models import Desk
 
 

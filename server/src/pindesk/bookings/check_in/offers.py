@@ -10,9 +10,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import errors
+from pindesk.bookings.check_in.offer_hours import find_offer_end, get_offer_start
+from pindesk.bookings.check_in.schemas import DeskOffer
 from pindesk.bookings.conditions import IS_ACTIVE
-from pindesk.bookings.offer_hours import find_offer_end, get_offer_start
-from pindesk.bookings.offer_schemas import DeskOffer
 from pindesk.bookings.rules import validate_booking_date
 from pindesk.models import Booking, Desk, Floor, OrganizationSettings
 from pindesk.organization.local_time import to_local_date
