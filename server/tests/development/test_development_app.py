@@ -9,8 +9,8 @@ from tests.defaults import TOMORROW
 
 
 @pytest.fixture
-def app(config, smtp_sink):
-    return create_development_app(config, smtp_sink)
+def app(start_app, config, smtp_sink):
+    return start_app(create_development_app(config, smtp_sink))
 
 
 @pytest.fixture

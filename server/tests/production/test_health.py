@@ -8,13 +8,6 @@ LOCK_OUTBOX = text("LOCK TABLE email_logs")
 
 
 @pytest.fixture
-def config(config):
-    # Each job that waits for the outbox occupies a connection.
-    config.database_pool_size = 8
-    return config
-
-
-@pytest.fixture
 def running_jobs(app, config, portal, database):
     config.background_jobs_enabled = True
     with portal.wrap_async_context_manager(app.state.job_runner.run_in_background()):

@@ -36,10 +36,10 @@ def test_invalid_request_id_is_replaced(client, request_id):
     assert UUID(response.headers["X-Request-ID"]).version == 4
 
 
-def test_unhandled_exception_keeps_the_request_id(app, client):
-    app.add_api_route("/fault", lambda: 1 / 0)
+def test_unhandled_exception_keeps_the_request_id(client, clock, monkeypatch):
+    monkeypatch.setattr(clock, "now", lambda: 1 / 0)
 
-    response = client.get("/fault", headers={"X-Request-ID": "request-1"})
+    response = client.get("/me", headers={"X-Request-ID": "request-1"})
 
     assert (response.status_code, response.headers["X-Request-ID"]) == (500, "request-1")
 
