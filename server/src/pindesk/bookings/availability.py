@@ -1,7 +1,6 @@
 """The state of every desk on a floor."""
 
-from datetime import time
-from functools import cache
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -12,15 +11,11 @@ from pindesk.bookings.availability_schemas import (
     DeskAvailability,
     DeskState,
     FloorAvailability,
-    TimeRange,
 )
-from pindesk.bookings.desk_usage import DeskUsage, load_usage_by_desk
+from pindesk.bookings.desk_usage import load_floor_usage
 from pindesk.bookings.rules import validate_end_after_start
 from pindesk.errors import NotFoundError
 from pindesk.models import Desk, Floor, OrganizationSettings
-from pindesk.schemas import format_time_of_day
-
-NO_USAGE = DeskUsage()
 
 SELECT_FLOOR_ID = select(Floor.id).where(
     Floor.id == bindparam("floor_id"), Floor.archived_at.is_(None)
@@ -32,18 +27,12 @@ SELECT_DESKS = (
 )
 
 
-@cache
-def get_time_range(start: time, end: time) -> TimeRange:
-    """Cached, because a large floor repeats the same few ranges a thousand times."""
-    return TimeRange(start=format_time_of_day(start), end=format_time_of_day(end))
-
-
-def get_desk_state(*, is_enabled: bool, usage: DeskUsage) -> DeskState:
+def get_desk_state(*, is_enabled: bool, is_own: bool, is_booked: bool) -> DeskState:
     if not is_enabled:
         return DeskState.DISABLED
-    if usage.own_booking_id is not None:
+    if is_own:
         return DeskState.MINE
-    return DeskState.BOOKED if usage.dates else DeskState.FREE
+    return DeskState.BOOKED if is_booked else DeskState.FREE
 
 
 async def get_floor_availability(
@@ -56,32 +45,33 @@ async def get_floor_availability(
 ) -> FloorAvailability:
     start, end = query.start or settings.open_time, query.end or settings.close_time
     validate_end_after_start(start=start, end=end)
-    if await session.scalar(SELECT_FLOOR_ID, {"floor_id": floor_id}) is None:
+    connection = await session.connection()
+    desk_rows = (await connection.execute(SELECT_DESKS, {"floor_id": floor_id})).all()
+    if not desk_rows and await connection.scalar(SELECT_FLOOR_ID, {"floor_id": floor_id}) is None:
         raise NotFoundError(f"floor_id={floor_id} does not exist")
-    usage_by_desk = await load_usage_by_desk(
-        session, floor_id=floor_id, user_id=user_id, dates=query.dates, start=start, end=end
+    usage = await load_floor_usage(
+        connection, floor_id=floor_id, user_id=user_id, dates=query.dates, start=start, end=end
     )
-    rows = await session.execute(SELECT_DESKS, {"floor_id": floor_id})
 
-    desks = []
-    full_dates = set(query.dates)
-    for desk_id, label, x, y, amenities, is_enabled in rows:
-        usage = usage_by_desk.get(desk_id, NO_USAGE)
-        if is_enabled:
-            full_dates.intersection_update(usage.dates)
-        desks.append(
-            DeskAvailability(
-                id=desk_id,
-                label=label,
-                x=x,
-                y=y,
-                amenities=amenities,
-                state=get_desk_state(is_enabled=is_enabled, usage=usage),
-                booked_ranges=[get_time_range(*hours) for hours in usage.hours],
-                booking_id=usage.own_booking_id,
-                colleague_names=usage.colleague_names,
-            )
+    booked_desk_ids = set(chain.from_iterable(usage.desk_ids_by_date.values()))
+    desks = [
+        DeskAvailability(
+            id=desk_id,
+            label=label,
+            x=x,
+            y=y,
+            amenities=amenities,
+            state=get_desk_state(
+                is_enabled=is_enabled,
+                is_own=desk_id in usage.own_booking_ids_by_desk,
+                is_booked=desk_id in booked_desk_ids,
+            ),
+            booked_ranges=usage.ranges_by_desk[desk_id],
+            booking_id=usage.own_booking_ids_by_desk.get(desk_id),
+            colleague_names=sorted(usage.colleague_names_by_desk[desk_id]),
         )
-    return FloorAvailability(
-        desks=desks, dates_with_free_desks=sorted(set(query.dates) - full_dates)
-    )
+        for desk_id, label, x, y, amenities, is_enabled in desk_rows
+    ]
+    enabled_desk_ids = {desk.id for desk in desks if desk.state != DeskState.DISABLED}
+    free_dates = {day for day in query.dates if enabled_desk_ids - usage.desk_ids_by_date[day]}
+    return FloorAvailability(desks=desks, dates_with_free_desks=sorted(free_dates))

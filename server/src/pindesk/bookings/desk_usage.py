@@ -1,74 +1,122 @@
-"""A floor's active bookings, aggregated by PostgreSQL to one row per desk."""
+"""A floor's active bookings, by desk.
 
-from collections.abc import Sequence
+PostgreSQL groups them by date and hours, of which a floor has few. Grouping them by desk there
+would cost several sorts and arrays for each desk.
+"""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from datetime import date, time
+from itertools import groupby
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from pindesk.bookings.availability_schemas import TimeRange
 from pindesk.bookings.conditions import IS_ACTIVE, overlaps_window
 from pindesk.bookings.visibility import is_visible_colleague_of
 from pindesk.models import Booking, User
+from pindesk.schemas import format_time_of_day
 
 
-class DeskUsage(NamedTuple):
-    """All fields but `hours` cover only the bookings that overlap the time window."""
+class BookedPeriod(NamedTuple):
+    """The bookings that share a date and hours. The two lists are parallel."""
 
-    hours: Sequence[tuple[time, time]] = ()
-    dates: Sequence[date] = ()
-    own_booking_id: UUID | None = None
-    colleague_names: Sequence[str] = ()
+    booking_date: date
+    start: time
+    end: time
+    is_in_window: bool
+    desk_ids: Sequence[UUID]
+    colleague_names: Sequence[str | None]
 
 
+@dataclass(frozen=True)
+class FloorUsage:
+    """All fields but `ranges_by_desk` cover only the bookings that overlap the time window."""
+
+    ranges_by_desk: defaultdict[UUID, list[TimeRange]]
+    colleague_names_by_desk: defaultdict[UUID, set[str]]
+    own_booking_ids_by_desk: dict[UUID, UUID]
+    desk_ids_by_date: defaultdict[date, set[UUID]]
+
+
+_is_selected = (
+    (Booking.floor_id == bindparam("floor_id"))
+    & (Booking.date == any_(bindparam("dates")))
+    & IS_ACTIVE
+)
 _is_in_window = overlaps_window(bindparam("start"), bindparam("end"))
-_is_own = Booking.user_id == bindparam("user_id")
-_colleague_name = (
-    select(User.name)
-    .where(User.id == Booking.user_id, is_visible_colleague_of(bindparam("user_id")))
-    .scalar_subquery()
-)
-_start_and_end = func.row(Booking.start, Booking.end)
-_booking_id_by_time = aggregate_order_by(Booking.id, Booking.date, Booking.start)
 
-SELECT_DESK_USAGE = (
+SELECT_BOOKED_PERIODS = (
     select(
-        Booking.desk_id,
-        func.array_agg(_start_and_end.distinct()),
-        func.array_agg(Booking.date).filter(_is_in_window),
-        func.array_agg(_booking_id_by_time).filter(_is_in_window, _is_own),
-        func.array_agg(_colleague_name.distinct()).filter(_is_in_window),
+        Booking.date,
+        Booking.start,
+        Booking.end,
+        _is_in_window,
+        func.array_agg(Booking.desk_id),
+        func.array_agg(User.name),
     )
-    .where(
-        Booking.floor_id == bindparam("floor_id"),
-        Booking.date == any_(bindparam("dates")),
-        IS_ACTIVE,
-    )
-    .group_by(Booking.desk_id)
+    .outerjoin(User, (User.id == Booking.user_id) & is_visible_colleague_of(bindparam("user_id")))
+    .where(_is_selected)
+    .group_by(Booking.start, Booking.end, Booking.date)
+    .order_by(Booking.start, Booking.end)
+)
+SELECT_EARLIEST_OWN_BOOKINGS = (
+    select(Booking.desk_id, Booking.id)
+    .ext(distinct_on(Booking.desk_id))
+    .where(_is_selected, _is_in_window, Booking.user_id == bindparam("user_id"))
+    .order_by(Booking.desk_id, Booking.date, Booking.start)
 )
 
 
-async def load_usage_by_desk(
-    session: AsyncSession,
+def group_ranges_by_desk(periods: Iterable[BookedPeriod]) -> defaultdict[UUID, list[TimeRange]]:
+    """`periods` must be sorted by their hours."""
+    ranges_by_desk = defaultdict(list)
+    for (start, end), same_hours in groupby(periods, key=attrgetter("start", "end")):
+        time_range = TimeRange(start=format_time_of_day(start), end=format_time_of_day(end))
+        for desk_id in {desk_id for period in same_hours for desk_id in period.desk_ids}:
+            ranges_by_desk[desk_id].append(time_range)
+    return ranges_by_desk
+
+
+def group_names_by_desk(periods: Iterable[BookedPeriod]) -> defaultdict[UUID, set[str]]:
+    names_by_desk = defaultdict(set)
+    for period in periods:
+        for desk_id, name in zip(period.desk_ids, period.colleague_names, strict=True):
+            if name is not None:
+                names_by_desk[desk_id].add(name)
+    return names_by_desk
+
+
+def group_desk_ids_by_date(periods: Iterable[BookedPeriod]) -> defaultdict[date, set[UUID]]:
+    desk_ids_by_date: defaultdict[date, set[UUID]] = defaultdict(set)
+    for period in periods:
+        desk_ids_by_date[period.booking_date].update(period.desk_ids)
+    return desk_ids_by_date
+
+
+async def load_floor_usage(
+    connection: AsyncConnection,
     *,
     floor_id: UUID,
     user_id: UUID,
     dates: Sequence[date],
     start: time,
     end: time,
-) -> dict[UUID, DeskUsage]:
-    rows = await session.execute(
-        SELECT_DESK_USAGE,
-        {"floor_id": floor_id, "user_id": user_id, "dates": dates, "start": start, "end": end},
+) -> FloorUsage:
+    values = {"floor_id": floor_id, "user_id": user_id, "dates": dates, "start": start, "end": end}
+    period_rows = await connection.execute(SELECT_BOOKED_PERIODS, values)
+    own_bookings = await connection.execute(SELECT_EARLIEST_OWN_BOOKINGS, values)
+    periods = [BookedPeriod(*row) for row in period_rows]
+    periods_in_window = [period for period in periods if period.is_in_window]
+    return FloorUsage(
+        ranges_by_desk=group_ranges_by_desk(periods),
+        colleague_names_by_desk=group_names_by_desk(periods_in_window),
+        own_booking_ids_by_desk={booking.desk_id: booking.id for booking in own_bookings},
+        desk_ids_by_date=group_desk_ids_by_date(periods_in_window),
     )
-    return {
-        desk_id: DeskUsage(
-            hours=hours,
-            dates=booked_dates or (),
-            own_booking_id=own_booking_ids[0] if own_booking_ids else None,
-            colleague_names=[name for name in names or () if name is not None],
-        )
-        for desk_id, hours, booked_dates, own_booking_ids, names in rows
-    }
