@@ -1,9 +1,9 @@
 """One confirmation email per booking group, although each pair commits on its own."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import any_, bindparam, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import schemas
@@ -19,17 +19,21 @@ CONFIRMATION_TIMEOUT = timedelta(minutes=1)
 
 IS_UNCONFIRMED = IS_ACTIVE & Booking.confirmation_email_id.is_(None)
 
-LOCK_GROUP_BOOKINGS = (
-    SELECT_BOOKING_DETAILS.add_columns(IS_UNCONFIRMED.label("is_unconfirmed"))
-    .where(Booking.user_id == bindparam("user_id"), Booking.group_id == bindparam("group_id"))
+# SQLAlchemy would add a parameter that is named after a column to the UPDATE's SET clause.
+_locked_bookings = (
+    SELECT_BOOKING_DETAILS.add_columns(IS_UNCONFIRMED.label("was_unconfirmed"))
+    .where(Booking.user_id == bindparam("owner_id"))
+    .where(Booking.group_id == bindparam("booking_group_id"))
     .order_by(Booking.id)
     .with_for_update(of=Booking)
+    .cte("locked_bookings")
 )
-MARK_BOOKINGS_CONFIRMED = (
+_mark_confirmed = (
     update(Booking)
-    .where(Booking.id == any_(bindparam("booking_ids")))
+    .where(Booking.id == _locked_bookings.c.id, _locked_bookings.c.was_unconfirmed)
     .values(confirmation_email_id=bindparam("email_id"))
 )
+LOCK_AND_CONFIRM_GROUP = select(_locked_bookings).add_cte(_mark_confirmed.cte())
 
 
 async def confirm_group(
@@ -41,12 +45,14 @@ async def confirm_group(
     now: datetime,
 ) -> list[schemas.Booking]:
     """Queue one email for the group's unconfirmed bookings, and return all of its bookings."""
+    email_id = uuid4()
     connection = await session.connection()
     result = await connection.execute(
-        LOCK_GROUP_BOOKINGS, {"user_id": user.id, "group_id": group_id}
+        LOCK_AND_CONFIRM_GROUP,
+        {"owner_id": user.id, "booking_group_id": group_id, "email_id": email_id},
     )
     rows = result.mappings().all()
-    unconfirmed = [BookingSummary(**row) for row in rows if row["is_unconfirmed"]]
+    unconfirmed = [BookingSummary(**row) for row in rows if row["was_unconfirmed"]]
     if unconfirmed:
         email_log = queue_booking_email(
             session,
@@ -57,10 +63,7 @@ async def confirm_group(
             timezone=settings.timezone,
             now=now,
         )
-        await connection.execute(
-            MARK_BOOKINGS_CONFIRMED,
-            {"booking_ids": [booking.id for booking in unconfirmed], "email_id": email_log.id},
-        )
+        email_log.id = email_id
     return [build_booking_response(row, settings=settings) for row in rows]
 
 

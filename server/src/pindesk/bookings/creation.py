@@ -6,25 +6,19 @@ from datetime import date, datetime
 from itertools import product
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import rules
 from pindesk.bookings.schemas import BookingRequest
-from pindesk.bookings.slots import (
-    Slot,
-    lock_slot,
-    translate_exclusion_violation,
-    validate_slot_state,
-)
+from pindesk.bookings.slots import Slot, lock_slot_and_insert_booking, validate_slot_state
 from pindesk.errors import ApiError, ConflictError, ValidationFailedError
-from pindesk.models import ACTIVE_STATUSES, Booking, BookingStatus, OrganizationSettings
+from pindesk.models import ACTIVE_STATUSES, Booking, OrganizationSettings
 
 Pair = tuple[date, UUID]
 # A booking's id, or the reason for the refusal.
 PairOutcomes = dict[Pair, UUID | ApiError]
 
-INSERT_BOOKING = insert(Booking)
 SELECT_GROUP_BOOKINGS = select(Booking).where(
     Booking.user_id == bindparam("user_id"), Booking.group_id == bindparam("group_id")
 )
@@ -33,12 +27,15 @@ SELECT_GROUP_BOOKINGS = select(Booking).where(
 async def book_slot(
     session: AsyncSession, *, slot: Slot, settings: OrganizationSettings, now: datetime
 ) -> UUID:
-    """Return the id of the new booking, or of the identical one that a concurrent retry made."""
+    """Return the id of the new booking, or of the identical one that a concurrent retry made.
+
+    The caller must roll back if this raises.
+    """
     rules.validate_booking_date(booking_date=slot.date, settings=settings, now=now)
     rules.validate_future_start(
         booking_date=slot.date, start=slot.start, timezone=settings.timezone, now=now
     )
-    state = await lock_slot(session, slot=slot)
+    state = await lock_slot_and_insert_booking(session, slot=slot, now=now)
     if state.identical_booking_id is not None:
         await session.rollback()
         return state.identical_booking_id
@@ -48,22 +45,6 @@ async def book_slot(
         settings=settings,
     )
     validate_slot_state(slot=slot, state=state)
-    values = {
-        "id": slot.booking_id,
-        "user_id": slot.user_id,
-        "group_id": slot.group_id,
-        "desk_id": slot.desk_id,
-        "floor_id": state.floor_id,
-        "location_id": state.location_id,
-        "date": slot.date,
-        "start": slot.start,
-        "end": slot.end,
-        "status": BookingStatus.BOOKED,
-        "created_at": now,
-    }
-    connection = await session.connection()
-    with translate_exclusion_violation(slot):
-        await connection.execute(INSERT_BOOKING, values)
     return slot.booking_id
 
 

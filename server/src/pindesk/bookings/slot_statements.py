@@ -3,12 +3,13 @@
 The parameters are the fields of `Slot`.
 """
 
-from sqlalchemy import Date, Time, Uuid, any_, bindparam, exists, func, select
+from sqlalchemy import Date, Time, Uuid, any_, bindparam, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import array, insert
 
 from pindesk.bookings.conditions import IS_ACTIVE, overlaps_window
 from pindesk.models import (
     Booking,
+    BookingStatus,
     Desk,
     DeskDayLock,
     Floor,
@@ -100,3 +101,24 @@ SELECT_SLOT_STATE = (
     .join(DeskDayLock, (DeskDayLock.desk_id == Desk.id) & (DeskDayLock.date == DATE))
     .where(Desk.id == DESK_ID, Desk.archived_at.is_(None))
 )
+
+_slot_state = SELECT_SLOT_STATE.cte("slot_state")
+# A deleted user would violate a foreign key, and an overlap the exclusion constraint.
+_satisfies_constraints = _slot_state.c.is_user_active & ~_slot_state.c.has_desk_overlap
+_new_booking = select(
+    BOOKING_ID.label("id"),
+    USER_ID.label("user_id"),
+    GROUP_ID.label("group_id"),
+    DESK_ID.label("desk_id"),
+    _slot_state.c.floor_id,
+    _slot_state.c.location_id,
+    DATE.label("date"),
+    START.label("start"),
+    END.label("end"),
+    literal(BookingStatus.BOOKED, Booking.status.type).label("status"),
+    bindparam("now", type_=Booking.created_at.type).label("created_at"),
+).where(_satisfies_constraints)
+_insert_booking = insert(Booking).from_select(_new_booking.selected_columns.keys(), _new_booking)
+
+# Returns the state before the insert. Also takes the parameter `now`.
+SELECT_STATE_AND_INSERT_BOOKING = select(_slot_state).add_cte(_insert_booking.cte())

@@ -1,19 +1,23 @@
 """The one way to occupy a desk. Booking, scan to book, rescheduling and transfer all use it."""
 
 import datetime as dt
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
 from uuid import UUID
 
 from asyncpg import ExclusionViolationError
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import errors
 from pindesk.bookings.rules import validate_location_open
-from pindesk.bookings.slot_statements import LOCK_SLOT, SELECT_SLOT_STATE
+from pindesk.bookings.slot_statements import (
+    LOCK_SLOT,
+    SELECT_SLOT_STATE,
+    SELECT_STATE_AND_INSERT_BOOKING,
+)
 from pindesk.errors import NotFoundError, UnauthenticatedError
 from pindesk.models import Booking
 
@@ -61,18 +65,36 @@ async def load_own_slot(session: AsyncSession, *, booking_id: UUID, user_id: UUI
     return Slot(booking_id=booking_id, user_id=user_id, **row._asdict())
 
 
+async def _execute_under_slot_locks(
+    session: AsyncSession, statement: Executable, values: Mapping[str, object]
+) -> SlotState:
+    connection = await session.connection()
+    await connection.execute(LOCK_SLOT, values)
+    # Only a statement that starts after the locks sees what their previous holders committed.
+    row = (await connection.execute(statement, values)).one_or_none()
+    if row is None:
+        raise errors.DeskNotFoundError(f"desk_id={values['desk_id']} does not exist")
+    return SlotState(**row._asdict())
+
+
 async def lock_slot(session: AsyncSession, *, slot: Slot) -> SlotState:
     """Lock the slot's user, desk and DeskDayLock, and add the booking's id to the DeskDayLock.
 
     The caller then either writes the booking or rolls back.
     """
-    connection = await session.connection()
-    await connection.execute(LOCK_SLOT, vars(slot))
-    # Only a statement that starts after the locks sees what their previous holders committed.
-    row = (await connection.execute(SELECT_SLOT_STATE, vars(slot))).one_or_none()
-    if row is None:
-        raise errors.DeskNotFoundError(f"desk_id={slot.desk_id} does not exist")
-    return SlotState(**row._asdict())
+    return await _execute_under_slot_locks(session, SELECT_SLOT_STATE, vars(slot))
+
+
+async def lock_slot_and_insert_booking(
+    session: AsyncSession, *, slot: Slot, now: dt.datetime
+) -> SlotState:
+    """Like `lock_slot`, and insert the booking in the same round trip if the desk is free.
+
+    The caller validates the returned state, and rolls back to refuse the booking.
+    """
+    values = {**vars(slot), "now": now}
+    with translate_exclusion_violation(slot):
+        return await _execute_under_slot_locks(session, SELECT_STATE_AND_INSERT_BOOKING, values)
 
 
 def validate_slot_state(*, slot: Slot, state: SlotState) -> None:
