@@ -368,6 +368,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('booked', 'checkedIn')"),
     )
     op.create_index(
+        "ix_bookings_active_user",
+        "bookings",
+        ["user_id", "date"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('booked', 'checkedIn')"),
+    )
+    op.create_index(
         op.f("ix_bookings_date_desk_id"),
         "bookings",
         ["date", "desk_id"],

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Executable, RowMapping, select
+from sqlalchemy import RowMapping, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import schemas
@@ -35,20 +35,12 @@ def build_booking_response(row: RowMapping, *, settings: OrganizationSettings) -
     )
 
 
-async def list_booking_responses(
-    session: AsyncSession, *, statement: Executable, settings: OrganizationSettings
-) -> list[schemas.Booking]:
-    """Run `statement`, which is `SELECT_BOOKING_DETAILS` with a filter and an order."""
-    result = await session.execute(statement)
-    return [build_booking_response(row, settings=settings) for row in result.mappings()]
-
-
 async def get_booking_response(
     session: AsyncSession, *, booking_id: UUID, user_id: UUID | None, settings: OrganizationSettings
 ) -> schemas.Booking:
     """Return the booking if `user_id` owns it. Another user's booking is not found."""
     statement = SELECT_BOOKING_DETAILS.where(Booking.id == booking_id, Booking.user_id == user_id)
-    responses = await list_booking_responses(session, statement=statement, settings=settings)
-    if not responses:
+    row = (await session.execute(statement)).mappings().one_or_none()
+    if row is None:
         raise NotFoundError(f"booking_id={booking_id} does not exist for user_id={user_id}")
-    return responses[0]
+    return build_booking_response(row, settings=settings)

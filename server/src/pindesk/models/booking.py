@@ -49,6 +49,7 @@ class Booking(Base):
         # Lets the occupancy report group desk-days in one index-only scan.
         Index(None, "date", "desk_id", postgresql_include=["status", "location_id", "floor_id"]),
         Index("ix_bookings_active_floor", "floor_id", "date", postgresql_where=_ACTIVE_PREDICATE),
+        Index("ix_bookings_active_user", "user_id", "date", postgresql_where=_ACTIVE_PREDICATE),
         Index("ix_bookings_active_desk", "desk_id", "date", postgresql_where=_ACTIVE_PREDICATE),
     )
 
