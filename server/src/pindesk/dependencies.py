@@ -6,6 +6,7 @@ because FastAPI walks those again at every use.
 
 from collections.abc import AsyncIterator
 from datetime import datetime
+from http import HTTPMethod
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -28,9 +29,12 @@ async def get_current_time(request: Request) -> datetime:
 
 
 async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """Commit when the route returns and roll back when it raises."""
+    """Commit when the route returns and roll back when it raises. A GET has no transaction."""
     context = await get_context(request)
     async with context.session_factory() as session:
+        if request.method == HTTPMethod.GET:
+            # Under READ COMMITTED, a transaction gives a reader only two more round trips.
+            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         yield session
         await session.commit()
 
