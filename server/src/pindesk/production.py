@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -11,6 +13,15 @@ from pindesk.sms.gateway import GatewaySmsSender
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Uvicorn's default of 5 s kills a worker that is still importing its modules on a busy host.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# At Python's default of 700, one response about a large floor starts dozens of collections.
+GC_ALLOCATION_THRESHOLD = 20_000
+
+
+def configure_garbage_collector() -> None:
+    """Exclude the modules and the application, which live until exit, from later collections."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_production_app() -> ASGIApp:
@@ -18,8 +29,10 @@ def create_production_app() -> ASGIApp:
     sms_sender = GatewaySmsSender(
         url=str(config.sms_gateway_url), token=config.sms_gateway_token.get_secret_value()
     )
+    app = create_app(config, SystemClock(), sms_sender)
+    configure_garbage_collector()
     # A middleware added with `add_middleware` would not see the response to an unhandled exception.
-    return RequestLogMiddleware(create_app(config, SystemClock(), sms_sender))
+    return RequestLogMiddleware(app)
 
 
 def run_server(config: Config, *, host: str, port: int, worker_count: int) -> None:
