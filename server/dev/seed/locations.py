@@ -6,7 +6,8 @@ from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.paths import FLOOR_PLAN_DIRECTORY
-from pindesk.locations.plan_images import EncodedPlan, create_thumbnail, save_plan
+from pindesk.locations.plan_encoding import EncodedPlan, create_thumbnail
+from pindesk.locations.plan_images import save_plan
 from pindesk.locations.qr_tokens import generate_qr_token
 from pindesk.models import Amenity, Desk, Floor, Location
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
@@ -33,6 +35,12 @@ def test_deleted_location_is_not_found(admin_client, create_location, clock):
     location = create_location(archived_at=clock.now())
 
     response = admin_client.post(f"/admin/locations/{location.id}/closures", json=CLOSURE)
+
+    assert response.status_code == 404
+
+
+def test_impact_on_an_unknown_location_is_not_found(admin_client):
+    response = admin_client.get(f"/admin/locations/{uuid4()}/closures/impact", params=PERIOD)
 
     assert response.status_code == 404
 

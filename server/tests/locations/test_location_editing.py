@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.bookings.api import get_refusal, list_own_bookings, post_booking
@@ -10,6 +12,15 @@ def test_new_location_is_listed_for_employees(admin_client, employee_client):
     [location] = employee_client.get("/locations").json()
 
     assert (location["name"], location["city"]) == ("Seefeld", "Zürich")
+
+
+def test_repeated_location_id_keeps_one_location_with_the_latest_name(admin_client):
+    body = {"id": str(uuid4()), "city": "Bonn"}
+    admin_client.post("/admin/locations", json=body | {"name": "Anex"})
+
+    admin_client.post("/admin/locations", json=body | {"name": "Annex"})
+
+    assert [location["name"] for location in admin_client.get("/locations").json()] == ["Annex"]
 
 
 def test_blank_location_name_is_refused(admin_client):
@@ -60,6 +71,23 @@ def test_new_floor_comes_last(admin_client, location, floor):
     admin_client.post(f"/admin/locations/{location.id}/floors", json={"name": "Attic"})
 
     assert [floor["name"] for floor in list_floors(admin_client)] == ["Floor 1", "Attic"]
+
+
+def test_repeated_floor_id_keeps_one_floor_with_the_latest_name(admin_client, location):
+    url, floor_id = f"/admin/locations/{location.id}/floors", str(uuid4())
+    admin_client.post(url, json={"id": floor_id, "name": "Atic"})
+
+    admin_client.post(url, json={"id": floor_id, "name": "Attic"})
+
+    assert [floor["name"] for floor in list_floors(admin_client)] == ["Attic"]
+
+
+def test_floor_id_of_another_location_is_refused(admin_client, floor, create_location):
+    url = f"/admin/locations/{create_location().id}/floors"
+
+    response = admin_client.post(url, json={"id": str(floor.id), "name": "Attic"})
+
+    assert response.status_code == 404
 
 
 def test_floor_is_renamed(admin_client, floor):

@@ -3,7 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from pindesk.locations.plan_images import EncodedPlan, create_thumbnail, save_plan
+from pindesk.locations.plan_encoding import EncodedPlan, create_thumbnail
+from pindesk.locations.plan_images import save_plan
 
 
 @pytest.fixture

@@ -8,6 +8,8 @@ from pindesk.locations.qr_labels.rendering import QrLabel, render_label_pdf
 from tests.bookings.api import get_error
 from tests.locations.admin_api import post_desk_batch
 
+NON_ASCII_LABELS = ["Łódź-1", "Δέλτα-2", "Стол-3", "Bàn số 4", "窓側-5", "东区-6", "창가-7"]
+
 
 def decode_qr_codes(content):
     images = [page.render(scale=2).to_pil() for page in pypdfium2.PdfDocument(content)]
@@ -18,6 +20,10 @@ def render_text_lines(desk_label):
     content = render_label_pdf([QrLabel(desk_label, "7KQ4M2XD9RTB5HWN", "Floor 2", "Zürich")])
     [page] = pypdfium2.PdfDocument(content)
     return page.get_textpage().get_text_bounded().splitlines()
+
+
+def list_unprintable_names(client, *, floor):
+    return client.get(f"/admin/floors/{floor.id}/qr-labels/unprintable-names").json()
 
 
 def test_floor_pdf_decodes_to_the_token_of_every_desk(admin_client, floor, create_desk):
@@ -40,15 +46,36 @@ def test_label_names_the_desk_and_groups_the_token():
     assert render_text_lines("C-04") == [
         "Desk C-04",
         "7KQ4 M2XD 9RTB 5HWN",
-        "Pindesk · Zürich · Floor 2",
+        "Zürich · Floor 2",
     ]
 
 
-@pytest.mark.parametrize(
-    "label", ["Łódź-1", "Δέλτα-2", "Стол-3", "Bàn số 4", "窓側-5", "东区-6", "창가-7"]
-)
+@pytest.mark.parametrize("label", NON_ASCII_LABELS)
 def test_non_ascii_label_is_printed_intact(label):
     assert render_text_lines(label)[0] == f"Desk {label}"
+
+
+def test_letters_that_no_font_covers_become_a_question_mark():
+    assert render_text_lines("โต๊ะ-3")[0] == "Desk ?-3"
+
+
+@pytest.mark.parametrize("label", ["مكتب", "שולחן", "โต๊ะ-3", "Plant 🌿"])
+def test_label_that_no_font_covers_is_reported(admin_client, floor, create_desk, label):
+    create_desk(label=label)
+
+    assert list_unprintable_names(admin_client, floor=floor) == [label]
+
+
+def test_floor_name_that_no_font_covers_is_reported(admin_client, create_floor):
+    floor = create_floor(name="ชั้น 2")
+
+    assert list_unprintable_names(admin_client, floor=floor) == ["ชั้น 2"]
+
+
+def test_printable_labels_are_not_reported(admin_client, floor):
+    post_desk_batch(admin_client, floor=floor, labels=NON_ASCII_LABELS)
+
+    assert list_unprintable_names(admin_client, floor=floor) == []
 
 
 def test_floor_without_desks_has_no_pdf(admin_client, floor):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from pindesk.models import BookingStatus
@@ -117,6 +119,10 @@ def test_ranking_lists_five_desks_with_ties_in_label_order(admin_client, create_
 class TestBothRoutes:
     def test_employee_is_forbidden(self, employee_client, send_request):
         assert send_request(employee_client).status_code == 403
+
+    @pytest.mark.parametrize("parameter", ["locationId", "floorId"])
+    def test_unknown_id_is_not_found(self, admin_client, send_request, parameter):
+        assert send_request(admin_client, **{parameter: str(uuid4())}).status_code == 404
 
     def test_reversed_range_is_rejected(self, admin_client, send_request):
         response = send_request(admin_client, startDate=TUESDAY, endDate=MONDAY)

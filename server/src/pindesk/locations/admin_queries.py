@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pindesk.errors import NotFoundError
 from pindesk.locations.admin_schemas import AdminFloor, AdminLocation
 from pindesk.locations.queries import get_floor, list_location_responses
-from pindesk.models import Desk
+from pindesk.models import Desk, Location
 
 NUMBER_PATTERN = re.compile(r"(\d+)")
 
@@ -41,6 +41,15 @@ async def list_admin_location_responses(
         ]
         responses.append(AdminLocation(**location.model_dump(exclude={"floors"}), floors=floors))
     return responses
+
+
+async def get_admin_location_response(
+    session: AsyncSession, *, location_id: UUID, today: date
+) -> AdminLocation:
+    [location] = await list_admin_location_responses(
+        session, condition=Location.id == location_id, today=today
+    )
+    return location
 
 
 async def get_desk(session: AsyncSession, *, desk_id: UUID) -> Desk:

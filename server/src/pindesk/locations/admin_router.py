@@ -8,7 +8,10 @@ from pindesk.auth.dependencies import CurrentSettings, require_admin
 from pindesk.body_limit import DEFAULT_MAX_BODY_BYTES
 from pindesk.dependencies import DatabaseSession, Now
 from pindesk.locations import desks_router, editing
-from pindesk.locations.admin_queries import list_admin_location_responses
+from pindesk.locations.admin_queries import (
+    get_admin_location_response,
+    list_admin_location_responses,
+)
 from pindesk.locations.admin_schemas import (
     AdminLocation,
     FloorCreate,
@@ -22,7 +25,6 @@ from pindesk.locations.plan_upload import MAX_PLAN_BYTES, replace_plan
 from pindesk.locations.qr_labels import router as qr_labels_router
 from pindesk.locations.queries import build_floor_response
 from pindesk.locations.schemas import Floor
-from pindesk.models import Location
 from pindesk.organization.local_time import to_local_date
 
 router = APIRouter(prefix="/admin", tags=["locations"], dependencies=[Depends(require_admin)])
@@ -44,12 +46,11 @@ async def list_admin_locations(
 
 @router.post("/locations", status_code=HTTPStatus.CREATED)
 async def create_location(
-    body: LocationCreate, session: DatabaseSession, now: Now
+    body: LocationCreate, session: DatabaseSession, settings: CurrentSettings, now: Now
 ) -> AdminLocation:
-    location = await editing.create_location(session, name=body.name, city=body.city, now=now)
-    return AdminLocation(
-        **body.model_dump(), id=location.id, active=location.active, floors=[], closures=[]
-    )
+    await editing.create_location(session, request=body, now=now)
+    today = to_local_date(now, timezone=settings.timezone)
+    return await get_admin_location_response(session, location_id=body.id, today=today)
 
 
 @router.patch("/locations/{location_id}")
@@ -63,10 +64,7 @@ async def update_location(
     """An inactive location takes no new bookings and keeps its existing ones."""
     await editing.update_location(session, location_id=location_id, changes=body)
     today = to_local_date(now, timezone=settings.timezone)
-    [location] = await list_admin_location_responses(
-        session, condition=Location.id == location_id, today=today
-    )
-    return location
+    return await get_admin_location_response(session, location_id=location_id, today=today)
 
 
 @router.delete("/locations/{location_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -80,7 +78,7 @@ async def delete_location(
 async def create_floor(
     location_id: UUID, body: FloorCreate, session: DatabaseSession, now: Now
 ) -> Floor:
-    floor = await editing.create_floor(session, location_id=location_id, name=body.name, now=now)
+    floor = await editing.create_floor(session, location_id=location_id, request=body, now=now)
     return build_floor_response(floor)
 
 

@@ -23,6 +23,10 @@ DeskLabel = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_DESK_LABEL_LENGTH),
     SINGLE_LINE,
 ]
+ClientGeneratedId = Annotated[
+    UUID,
+    Field(default_factory=uuid4, description="A request that repeats an id adds no second record."),
+]
 PlanFraction = Annotated[float, Field(ge=0, le=1)]
 Amenities = Annotated[
     list[Amenity], Field(max_length=len(Amenity)), AfterValidator(normalize_amenities)
@@ -44,6 +48,7 @@ class AdminLocation(Schema):
 
 
 class LocationCreate(Schema):
+    id: ClientGeneratedId
     name: Name
     city: Name
 
@@ -55,6 +60,7 @@ class LocationUpdate(Schema):
 
 
 class FloorCreate(Schema):
+    id: ClientGeneratedId
     name: Name
 
 
@@ -80,9 +86,7 @@ class AdminDesk(Schema):
 
 
 class DeskCreate(Schema):
-    id: UUID = Field(
-        default_factory=uuid4, description="Repeating a request with the same id adds no desk."
-    )
+    id: ClientGeneratedId
     label: DeskLabel
     x: PlanFraction
     y: PlanFraction

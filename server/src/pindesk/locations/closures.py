@@ -3,23 +3,17 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings.deactivation import cancel_bookings, count_cancellable_bookings
-from pindesk.bookings.locks import lock_desks
-from pindesk.locations.closure_errors import ClosureEndsBeforeStartError, ClosureOutOfRangeError
+from pindesk.date_ranges import list_dates
 from pindesk.locations.closure_schemas import ClosurePeriod, ClosureRequest
-from pindesk.locations.locks import lock_location
-from pindesk.models import (
-    Booking,
-    CancellationReason,
-    Desk,
-    Floor,
-    LocationClosure,
-    OrganizationSettings,
-)
+from pindesk.locations.errors import ClosureEndsBeforeStartError, ClosureOutOfRangeError
+from pindesk.locations.locks import lock_location, lock_location_desks
+from pindesk.locations.queries import get_location
+from pindesk.models import Booking, CancellationReason, LocationClosure, OrganizationSettings
 from pindesk.organization.local_time import to_local_date
 
 CLOSURE_HORIZON = timedelta(days=730)
@@ -31,11 +25,6 @@ def validate_closure_period(period: ClosurePeriod, *, today: date) -> None:
         raise ClosureEndsBeforeStartError(f"{dates}: end_date is before start_date")
     if period.start_date < today or period.end_date > today + CLOSURE_HORIZON:
         raise ClosureOutOfRangeError(f"{dates}: outside [{today}, {today + CLOSURE_HORIZON}]")
-
-
-def list_period_dates(period: ClosurePeriod) -> list[date]:
-    day_count = (period.end_date - period.start_date).days + 1
-    return [period.start_date + timedelta(days=offset) for offset in range(day_count)]
 
 
 def is_booking_within(period: ClosurePeriod, *, location_id: UUID) -> ColumnElement[bool]:
@@ -52,6 +41,7 @@ async def count_closure_bookings(
     now: datetime,
 ) -> int:
     validate_closure_period(period, today=to_local_date(now, timezone=settings.timezone))
+    await get_location(session, location_id=location_id)
     condition = is_booking_within(period, location_id=location_id)
     return await count_cancellable_bookings(
         session, condition=condition, settings=settings, now=now
@@ -69,15 +59,14 @@ async def close_location(
     """Return how many bookings were cancelled. An already closed date takes the new reason."""
     validate_closure_period(closure, today=to_local_date(now, timezone=settings.timezone))
     await lock_location(session, location_id=location_id)
-    floor_ids = select(Floor.id).where(Floor.location_id == location_id)
-    await lock_desks(session, condition=Desk.floor_id.in_(floor_ids))
+    await lock_location_desks(session, location_id=location_id)
     await session.execute(
         insert(LocationClosure).on_conflict_do_update(
             index_elements=["location_id", "date"], set_={"reason": closure.reason}
         ),
         [
             {"location_id": location_id, "date": closed_date, "reason": closure.reason}
-            for closed_date in list_period_dates(closure)
+            for closed_date in list_dates(closure.start_date, closure.end_date)
         ],
     )
     cancelled_bookings = await cancel_bookings(

@@ -5,14 +5,15 @@ from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.locks import lock_desks
-from pindesk.locations.admin_schemas import FloorUpdate, LocationUpdate
+from pindesk.errors import NotFoundError
+from pindesk.locations.admin_schemas import FloorCreate, FloorUpdate, LocationCreate, LocationUpdate
 from pindesk.locations.count_limits import validate_floor_count, validate_location_count
-from pindesk.locations.locks import lock_floor, lock_floors, lock_location
+from pindesk.locations.locks import lock_floor, lock_floors, lock_location, lock_location_desks
 from pindesk.locations.queries import get_floor
-from pindesk.models import Base, Desk, Floor, Location
+from pindesk.models import Base, Floor, Location
 from pindesk.schemas import Schema
 
 
@@ -21,14 +22,13 @@ def apply_changes(row: Base, changes: Schema) -> None:
         setattr(row, name, value)
 
 
-async def create_location(
-    session: AsyncSession, *, name: str, city: str, now: datetime
-) -> Location:
-    location = Location(name=name, city=city, created_at=now)
-    session.add(location)
-    await session.flush()
+async def create_location(session: AsyncSession, *, request: LocationCreate, now: datetime) -> None:
+    """An id that already exists takes the request's values, which may be corrected ones."""
+    await session.execute(
+        insert(Location).values(**request.model_dump(), created_at=now).on_conflict_do_nothing()
+    )
     await validate_location_count(session)
-    return location
+    apply_changes(await lock_location(session, location_id=request.id), request)
 
 
 async def update_location(
@@ -36,26 +36,31 @@ async def update_location(
 ) -> None:
     location = await lock_location(session, location_id=location_id)
     if changes.active is False:
-        # A booking checks its location only after it has locked its desk.
-        floor_ids = select(Floor.id).where(Floor.location_id == location_id)
-        await lock_desks(session, condition=Desk.floor_id.in_(floor_ids))
+        await lock_location_desks(session, location_id=location_id)
     apply_changes(location, changes)
 
 
 async def create_floor(
-    session: AsyncSession, *, location_id: UUID, name: str, now: datetime
+    session: AsyncSession, *, location_id: UUID, request: FloorCreate, now: datetime
 ) -> Floor:
-    """Add a floor after the location's other floors."""
+    """Add a floor after the others. An id that the location already has takes the new name."""
     await lock_location(session, location_id=location_id)
     next_order = await session.scalar(
         select(func.coalesce(func.max(Floor.order) + 1, 0)).where(
             Floor.location_id == location_id, Floor.archived_at.is_(None)
         )
     )
-    floor = Floor(location_id=location_id, name=name, order=next_order, created_at=now)
-    session.add(floor)
-    await session.flush()
+    await session.execute(
+        insert(Floor)
+        .values(**request.model_dump(), location_id=location_id, order=next_order, created_at=now)
+        .on_conflict_do_nothing()
+    )
     await validate_floor_count(session, location_id=location_id)
+
+    floor = await lock_floor(session, floor_id=request.id)
+    if floor.location_id != location_id:
+        raise NotFoundError(f"floor_id={floor.id} does not exist in location_id={location_id}")
+    floor.name = request.name
     return floor
 
 

@@ -44,3 +44,12 @@ class PlanTooManyPixelsError(ValidationFailedError):
 
 class PlanTooComplexError(ValidationFailedError):
     code = "planTooComplex"
+
+
+class ClosureEndsBeforeStartError(ValidationFailedError):
+    code = "closureEndsBeforeStart"
+    field = "endDate"
+
+
+class ClosureOutOfRangeError(ValidationFailedError):
+    code = "closureOutOfRange"

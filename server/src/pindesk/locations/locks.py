@@ -46,3 +46,9 @@ async def lock_desk(session: AsyncSession, *, desk_id: UUID) -> Desk:
     if not desks:
         raise NotFoundError(f"desk_id={desk_id} does not exist")
     return desks[0]
+
+
+async def lock_location_desks(session: AsyncSession, *, location_id: UUID) -> None:
+    """Exclude concurrent bookings, which check their location after they have locked their desk."""
+    floor_ids = select(Floor.id).where(Floor.location_id == location_id)
+    await lock_desks(session, condition=Desk.floor_id.in_(floor_ids))

@@ -7,17 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.errors import NotFoundError
-from pindesk.locations.plan_encoding import THUMBNAIL_MEDIA_TYPE, EncodedPlan, create_thumbnail
+from pindesk.locations.plan_encoding import EncodedPlan
 from pindesk.models import Floor, PlanImage
-
-__all__ = [
-    "THUMBNAIL_MEDIA_TYPE",
-    "EncodedPlan",
-    "create_thumbnail",
-    "load_plan_content",
-    "load_plan_thumbnail",
-    "save_plan",
-]
 
 
 async def save_plan(session: AsyncSession, *, floor: Floor, plan: EncodedPlan) -> None:

@@ -9,6 +9,13 @@ from pindesk.locations import schemas
 from pindesk.models import Floor, Location, LocationClosure
 
 
+async def get_location(session: AsyncSession, *, location_id: UUID) -> Location:
+    location = await session.get(Location, location_id)
+    if location is None or location.archived_at is not None:
+        raise NotFoundError(f"location_id={location_id} does not exist")
+    return location
+
+
 async def get_floor(session: AsyncSession, *, floor_id: UUID) -> Floor:
     floor = await session.get(Floor, floor_id)
     if floor is None or floor.archived_at is not None:

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, Path, Response
 from pindesk.auth.dependencies import CurrentSettings, require_active_user
 from pindesk.dependencies import DatabaseSession, Now
 from pindesk.locations import plan_images, schemas
+from pindesk.locations.plan_encoding import THUMBNAIL_MEDIA_TYPE
 from pindesk.locations.queries import list_location_responses
 from pindesk.models import Location
 from pindesk.organization.local_time import to_local_date
@@ -38,4 +39,4 @@ async def get_plan_image(plan_hash: PlanHash, session: DatabaseSession) -> Respo
 )
 async def get_plan_thumbnail(plan_hash: PlanHash, session: DatabaseSession) -> Response:
     content = await plan_images.load_plan_thumbnail(session, plan_hash=plan_hash)
-    return Response(content, media_type=plan_images.THUMBNAIL_MEDIA_TYPE, headers=PLAN_HEADERS)
+    return Response(content, media_type=THUMBNAIL_MEDIA_TYPE, headers=PLAN_HEADERS)

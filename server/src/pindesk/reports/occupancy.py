@@ -8,11 +8,11 @@ from heapq import nlargest, nsmallest
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pindesk.date_ranges import list_dates
 from pindesk.models import OrganizationSettings
 from pindesk.organization.local_time import to_local_date
 from pindesk.organization.weekday_history import filter_bookable_dates
 from pindesk.reports.capacity import AvailableDesk, list_available_desks
-from pindesk.reports.filters import list_dates
 from pindesk.reports.schemas import DeskOccupancy, OccupancyReport, ReportQuery, WeekdayOccupancy
 from pindesk.reports.usage import Usage, aggregate_usage
 

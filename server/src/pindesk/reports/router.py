@@ -6,7 +6,7 @@ from fastapi.responses import StreamingResponse
 from pindesk.auth.dependencies import CurrentSettings, require_admin
 from pindesk.dependencies import Context, DatabaseSession, Now
 from pindesk.reports.export import stream_bookings_csv
-from pindesk.reports.filters import validate_date_range
+from pindesk.reports.filters import validate_date_range, validate_scope
 from pindesk.reports.occupancy import compute_occupancy_report
 from pindesk.reports.schemas import OccupancyReport, ReportQuery
 
@@ -25,15 +25,17 @@ async def get_occupancy_report(
 ) -> OccupancyReport:
     """Closed days and dates after today are left out."""
     validate_date_range(query)
+    await validate_scope(session, query=query)
     return await compute_occupancy_report(session, query=query, settings=settings, now=now)
 
 
 @router.get("/reports/bookings", response_class=StreamingResponse, responses={200: CSV_RESPONSE})
 async def export_bookings(
-    query: Annotated[ReportQuery, Query()], context: Context
+    query: Annotated[ReportQuery, Query()], session: DatabaseSession, context: Context
 ) -> StreamingResponse:
     """Stream every booking of the range as CSV, without user identity."""
     validate_date_range(query)
+    await validate_scope(session, query=query)
     file_name = f"pindesk-bookings-{query.start_date}-to-{query.end_date}.csv"
     return StreamingResponse(
         stream_bookings_csv(context.session_factory, query=query),

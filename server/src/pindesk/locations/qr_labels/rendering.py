@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from importlib.resources import files
 from io import BytesIO
 from itertools import groupby
 from textwrap import wrap
@@ -12,7 +13,7 @@ from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
 from reportlab.pdfgen.canvas import Canvas
 
-from pindesk.locations.qr_labels.text import draw_centered_text
+from pindesk.locations.qr_labels.text import draw_centered_text, measure_text
 
 PAGE_WIDTH, PAGE_HEIGHT = A4
 COLUMN_COUNT = 3
@@ -26,6 +27,12 @@ TEXT_WIDTH = 56 * mm
 # A token fits 21 × 21 modules, so the quiet zone of four modules is 6.5 mm.
 QR_CODE_SIZE = 34 * mm
 TOKEN_GROUP_LENGTH = 4
+TITLE_FONT_SIZE = 18
+# Longer names would shrink the caption below a legible size.
+MAX_CAPTION_NAME_LENGTH = 26
+LOGO_PATH = str(files("pindesk.mail") / "templates" / "logo.png")
+LOGO_SIZE = 7 * mm
+LOGO_GAP = 2.5 * mm
 
 
 @dataclass(frozen=True)
@@ -55,18 +62,40 @@ def draw_qr_code(canvas: Canvas, content: str) -> None:
     canvas.restoreState()
 
 
+def draw_heading(canvas: Canvas, title: str) -> None:
+    """Draw the logo and `title` side by side, centred together."""
+    logo_advance = LOGO_SIZE + LOGO_GAP
+    title_width = min(measure_text(title, font_size=TITLE_FONT_SIZE), TEXT_WIDTH - logo_advance)
+    logo_x = -(logo_advance + title_width) / 2
+    canvas.drawImage(LOGO_PATH, logo_x, 24.5 * mm, LOGO_SIZE, LOGO_SIZE, mask="auto")
+    draw_centered_text(
+        canvas,
+        title,
+        x=logo_advance / 2,
+        y=25.7 * mm,
+        font_size=TITLE_FONT_SIZE,
+        max_width=title_width,
+    )
+
+
+def truncate_name(name: str) -> str:
+    if len(name) <= MAX_CAPTION_NAME_LENGTH:
+        return name
+    return f"{name[:MAX_CAPTION_NAME_LENGTH].rstrip()}…"
+
+
 def draw_label(canvas: Canvas, label: QrLabel) -> None:
     """Draw the label centred on the origin."""
     canvas.setStrokeColor(lightgrey)
     canvas.roundRect(-LABEL_WIDTH / 2, -LABEL_HEIGHT / 2, LABEL_WIDTH, LABEL_HEIGHT, CORNER_RADIUS)
+    draw_heading(canvas, f"Desk {label.desk_label}")
     draw_qr_code(canvas, label.qr_token)
-    title = f"Desk {label.desk_label}"
-    draw_centered_text(canvas, title, y=25 * mm, font_size=18, max_width=TEXT_WIDTH)
+
     grouped_token = " ".join(wrap(label.qr_token, TOKEN_GROUP_LENGTH))
     draw_centered_text(canvas, grouped_token, y=-26.5 * mm, font_size=11, max_width=TEXT_WIDTH)
     canvas.setFillColor(dimgray)
-    caption = f"Pindesk · {label.location_name} · {label.floor_name}"
-    draw_centered_text(canvas, caption, y=-31.5 * mm, font_size=7.5, max_width=TEXT_WIDTH)
+    caption = f"{truncate_name(label.location_name)} · {truncate_name(label.floor_name)}"
+    draw_centered_text(canvas, caption, y=-31.5 * mm, font_size=8, max_width=TEXT_WIDTH)
 
 
 def compute_label_center(index_on_page: int) -> tuple[float, float]:

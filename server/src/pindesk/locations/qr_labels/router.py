@@ -6,7 +6,7 @@ from fastapi import APIRouter, Response
 
 from pindesk.dependencies import DatabaseSession
 from pindesk.locations.admin_queries import get_desk, list_floor_desks
-from pindesk.locations.qr_labels.export import export_label_pdf
+from pindesk.locations.qr_labels.export import export_label_pdf, find_unprintable_names
 
 router = APIRouter()
 
@@ -25,6 +25,13 @@ async def export_floor_qr_labels(floor_id: UUID, session: DatabaseSession) -> Pd
     desks = await list_floor_desks(session, floor_id=floor_id)
     content = await export_label_pdf(session, floor_id=floor_id, desks=desks)
     return PdfResponse(content, headers=PDF_HEADERS)
+
+
+@router.get("/floors/{floor_id}/qr-labels/unprintable-names")
+async def list_unprintable_names(floor_id: UUID, session: DatabaseSession) -> list[str]:
+    """List the desk labels, floor name and location name that the PDF's fonts do not cover."""
+    desks = await list_floor_desks(session, floor_id=floor_id)
+    return await find_unprintable_names(session, floor_id=floor_id, desks=desks)
 
 
 @router.get("/desks/{desk_id}/qr-label", response_class=PdfResponse)

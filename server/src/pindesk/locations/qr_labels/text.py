@@ -22,26 +22,41 @@ for cjk_font_name in CJK_FONT_NAMES_BY_ENCODING.values():
     registerFont(UnicodeCIDFont(cjk_font_name))
 
 
-def select_font_name(character: str) -> str:
-    if ord(character) not in EMBEDDED_FONT.face.charToGlyph:
-        for encoding, font_name in CJK_FONT_NAMES_BY_ENCODING.items():
-            if character.encode(encoding, errors="ignore"):
-                return font_name
-    return EMBEDDED_FONT.fontName
+def find_font_name(character: str) -> str | None:
+    if ord(character) in EMBEDDED_FONT.face.charToGlyph:
+        return EMBEDDED_FONT.fontName
+    for encoding, font_name in CJK_FONT_NAMES_BY_ENCODING.items():
+        if character.encode(encoding, errors="ignore"):
+            return font_name
+    return None
+
+
+def is_printable(text: str) -> bool:
+    return all(find_font_name(character) for character in normalize("NFC", text))
+
+
+def split_into_font_runs(text: str) -> list[tuple[str, str]]:
+    """Return (font name, text) pairs. A run that no font covers becomes one question mark."""
+    return [
+        (font_name, "".join(characters)) if font_name else (EMBEDDED_FONT.fontName, "?")
+        for font_name, characters in groupby(normalize("NFC", text), find_font_name)
+    ]
+
+
+def measure_text(text: str, *, font_size: float) -> float:
+    runs = split_into_font_runs(text)
+    return sum(stringWidth(run, font_name, font_size) for font_name, run in runs)
 
 
 def draw_centered_text(
-    canvas: Canvas, text: str, *, y: float, font_size: float, max_width: float
+    canvas: Canvas, text: str, *, x: float = 0, y: float, font_size: float, max_width: float
 ) -> None:
-    """Draw one line centred on x = 0, shrunk to `max_width` if it is wider."""
-    runs = [
-        (font_name, "".join(characters))
-        for font_name, characters in groupby(normalize("NFC", text), select_font_name)
-    ]
-    width = sum(stringWidth(run, font_name, font_size) for font_name, run in runs)
+    """Draw one line centred on `x`, shrunk to `max_width` if it is wider."""
+    width = measure_text(text, font_size=font_size)
     scale = max_width / max(width, max_width)
-    line = canvas.beginText(-width * scale / 2, y)
-    for font_name, run in runs:
+
+    line = canvas.beginText(x - width * scale / 2, y)
+    for font_name, run in split_into_font_runs(text):
         line.setFont(font_name, font_size * scale)
         line.textOut(run)
     canvas.drawText(line)
