@@ -40,8 +40,9 @@ test('an employee books a desk that an administrator set up through the screens'
   await tapButton(page, 'Add a row');
   await tapRowEndpoints(page, { x: 0.2, y: 0.5 }, { x: 0.8, y: 0.5 });
   await tapButton(page, 'Add row');
-  const download = page.waitForEvent('download');
   await tapButton(page, 'Print desk stickers');
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Share or print');
   expect((await download).suggestedFilename()).toBe('Ground floor desk stickers.pdf');
 
   await openApp(employee);

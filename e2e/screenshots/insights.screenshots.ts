@@ -42,15 +42,6 @@ test('insights dates and states', async ({ page, context, openApp, captureScreen
   await page.getByText('No desks were open').waitFor();
   await captureScreenshot('insights-empty');
 
-  await page.route(REPORT_URL, () => undefined);
-  await selectPeriod(page, 'Last 7 days');
-  await captureScreenshot('insights-loading');
-
-  await page.route(REPORT_URL, route => route.abort());
-  await selectPeriod(page, 'Last 12 weeks');
-  await page.getByText('We couldn’t load this').waitFor();
-  await captureScreenshot('insights-error');
-
   await selectPeriod(page, 'Last 4 weeks');
   await context.setOffline(true);
   await captureScreenshot('insights-offline');
@@ -67,6 +58,10 @@ test('heat map', async ({ page, openApp, captureScreenshot }) => {
   await selectScope(page, /Floor 2/);
   await page.getByText('Riverside House, Floor 2').waitFor();
   await captureScreenshot('heat-map');
+
+  await page.route(REPORT_URL, () => undefined);
+  await selectPeriod(page, 'Last 7 days');
+  await captureScreenshot('heat-map-loading');
 });
 
 test('insights with long names', async ({ page, openApp, adminApi, captureScreenshot }) => {

@@ -3,7 +3,6 @@ import { admin, employee } from '../support/accounts';
 import { openAdminScreen, openClosures } from '../support/admin-navigation';
 import { test } from '../support/screenshot-fixtures';
 
-const TOAST_DURATION_MS = 4_000;
 const LONG_NAME = 'Abigail Featherstonehaugh-Cholmondeley';
 const LONG_EMAIL = 'abigail.featherstonehaugh-cholmondeley@example.com';
 
@@ -28,7 +27,7 @@ function tapButton(page: Page, name: string | RegExp) {
 
 async function waitUntilToastHides(page: Page, message: string) {
   await page.getByText(message).waitFor();
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await page.getByText(message).waitFor({ state: 'detached' });
 }
 
 test('settings', async ({ page, openApp, captureScreenshot }) => {
@@ -43,6 +42,8 @@ test('settings', async ({ page, openApp, captureScreenshot }) => {
 
   await tapButton(page, 'Time zone');
   await captureScreenshot('settings-timezone');
+  await page.getByLabel('Search cities and regions').fill('zzz');
+  await captureScreenshot('settings-timezone-empty');
   await page.getByLabel('Search cities and regions').fill('buenos');
   await page.getByRole('radio', { name: 'Buenos Aires' }).tap();
 
@@ -103,6 +104,10 @@ test('day bookings', async ({ page, openApp, server, captureScreenshot }) => {
   await page.getByLabel('Reason').fill('Broken chair');
   await tapButton(page, 'Cancel booking');
   await waitUntilToastHides(page, 'Booking cancelled');
+
+  await tapButton(page, /^Floor 2/);
+  await captureScreenshot('day-bookings-floors');
+  await page.getByRole('radio', { name: 'Floor 3' }).tap();
 
   await tapButton(page, 'Previous day');
   await page.getByText('Nobody has booked').waitFor();

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
+import { openAdminScreen } from './admin-navigation';
 
 export async function openInsights(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Admin' }).click();
-  await page.getByRole('button', { name: /^Insights/ }).click();
+  await openAdminScreen(page, 'Insights');
   await waitForReport(page);
 }
 

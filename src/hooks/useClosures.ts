@@ -1,11 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import {
-  createClosure,
-  deleteClosure,
-  fetchClosureImpact,
-  type ClosurePeriod,
-} from '../services/admin/closures-api';
+import { createClosure, deleteClosure, fetchClosureImpact } from '../services/admin/closures-api';
 import type { Schema } from '../types/api';
+import type { DateRange } from '../utils/date-ranges';
 import { useLocationMutation } from './useAdminLocations';
 import type { ApiMutation } from './useApiMutation';
 import { BOOKINGS_KEY } from './useInvalidateBookings';
@@ -14,7 +10,7 @@ type ClosureImpact = Schema<'ClosureImpact'>;
 
 export function useClosureImpact(
   locationId: string,
-  period: ClosurePeriod,
+  period: DateRange,
 ): UseQueryResult<ClosureImpact> {
   return useQuery({
     queryKey: [BOOKINGS_KEY, 'closureImpact', locationId, period],
@@ -29,6 +25,6 @@ export function useCreateClosure(
   return useLocationMutation(closure => createClosure(locationId, closure));
 }
 
-export function useDeleteClosure(locationId: string): ApiMutation<void, ClosurePeriod> {
+export function useDeleteClosure(locationId: string): ApiMutation<void, DateRange> {
   return useLocationMutation(period => deleteClosure(locationId, period));
 }

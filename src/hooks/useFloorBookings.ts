@@ -18,12 +18,15 @@ export function useFloorBookings(
   );
 }
 
-export function useCancelAsAdmin(
-  bookingId: string,
-): ApiMutation<Schema<'Booking'>, Schema<'AdminCancellationRequest'>> {
+export function useCancelAsAdmin(): ApiMutation<
+  Schema<'Booking'>,
+  { bookingId: string; reason: string }
+> {
   const onSettled = useInvalidateBookings();
-
-  return useApiMutation({ mutationFn: body => cancelAsAdmin(bookingId, body), onSettled });
+  return useApiMutation({
+    mutationFn: ({ bookingId, reason }) => cancelAsAdmin(bookingId, { reason }),
+    onSettled,
+  });
 }
 
 export function useCheckInAsAdmin(bookingId: string): ApiMutation<Schema<'Booking'>> {

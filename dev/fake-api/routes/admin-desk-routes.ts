@@ -5,6 +5,9 @@ import { isActiveBooking } from '../fake-bookings';
 import { defineRoute, refuseRequest, requireById, type FakeRoute } from '../fake-route';
 import type { FakeDesk, FakeState } from '../fake-state';
 
+// Hebrew, Arabic and Thai.
+const UNPRINTABLE_PATTERN = /[\u05d0-\u064a\u0e01-\u0e30]/;
+
 const BLANK_PDF = `%PDF-1.4
 1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
 2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
@@ -60,21 +63,34 @@ export function createAdminDeskRoutes(state: FakeState): FakeRoute[] {
     defineRoute('patch', '/admin/desks/{desk_id}', ({ path, body }) => {
       const desk = requireById(state.desks, path.desk_id);
       requireUnusedLabel({ ...desk, label: body.label ?? desk.label });
+      if (body.enabled === false) {
+        for (const booking of listCancellableBookings(state, desk.id)) {
+          booking.status = 'cancelled';
+          booking.cancellationReason = 'deskDisabled';
+        }
+      }
       return toAdminDesk(Object.assign(desk, body));
     }),
     defineRoute('get', '/admin/desks/{desk_id}/booking-count', ({ path }) => ({
-      cancellableCount: state.bookings.filter(
-        ({ deskId, status }) => deskId === path.desk_id && status === 'booked',
-      ).length,
+      cancellableCount: listCancellableBookings(state, path.desk_id).length,
     })),
     defineRoute('post', '/admin/desks/{desk_id}/qr-token', ({ path }) =>
       toAdminDesk(
         Object.assign(requireById(state.desks, path.desk_id), { qrToken: generateQrToken() }),
       ),
     ),
+    defineRoute('get', '/admin/floors/{floor_id}/qr-labels/unprintable-names', ({ path }) =>
+      state.desks
+        .filter(desk => desk.floorId === path.floor_id && UNPRINTABLE_PATTERN.test(desk.label))
+        .map(desk => desk.label),
+    ),
     { method: 'get', matchUrl: match('/admin/floors/:id/qr-labels'), handleRequest: buildBlankPdf },
     { method: 'get', matchUrl: match('/admin/desks/:id/qr-label'), handleRequest: buildBlankPdf },
   ];
+}
+
+function listCancellableBookings(state: FakeState, deskId?: string): Schema<'Booking'>[] {
+  return state.bookings.filter(booking => booking.deskId === deskId && booking.status === 'booked');
 }
 
 function buildBlankPdf(): ArrayBuffer {

@@ -24,8 +24,6 @@ export function createAdminLocationRoutes(state: FakeState): FakeRoute[] {
 }
 
 function createLocationRoutes(state: FakeState): FakeRoute[] {
-  let createdCount = 0;
-
   function addDeskCounts(location: Schema<'Location'>): Schema<'AdminLocation'> {
     const floors = location.floors.map(floor => {
       const desks = state.desks.filter(desk => desk.floorId === floor.id);
@@ -38,10 +36,9 @@ function createLocationRoutes(state: FakeState): FakeRoute[] {
   return [
     defineRoute('get', '/admin/locations', () => state.locations.map(addDeskCounts)),
     defineRoute('post', '/admin/locations', ({ body }) => {
-      createdCount += 1;
-      const id = `location-${createdCount}`;
+      const id = body.id ?? `location-${state.locations.length}`;
       const location = { ...body, id, active: true, floors: [], closures: [] };
-      state.locations.push(location);
+      state.locations = [...state.locations.filter(other => other.id !== id), location];
       return location;
     }),
     defineRoute('patch', '/admin/locations/{location_id}', ({ path, body }) =>
@@ -56,8 +53,6 @@ function createLocationRoutes(state: FakeState): FakeRoute[] {
 }
 
 function createFloorRoutes(state: FakeState): FakeRoute[] {
-  let createdCount = 0;
-
   function requireFloor(floorId: string | undefined): Floor {
     const floors = state.locations.flatMap(location => location.floors);
     return requireById(floors, floorId);
@@ -72,11 +67,11 @@ function createFloorRoutes(state: FakeState): FakeRoute[] {
 
   return [
     defineRoute('post', '/admin/locations/{location_id}/floors', ({ path, body }) => {
-      const { id: locationId, floors } = requireById(state.locations, path.location_id);
-      createdCount += 1;
-      const id = `floor-${createdCount}`;
-      const floor = { ...body, ...NO_PLAN, id, locationId, order: floors.length };
-      floors.push(floor);
+      const location = requireById(state.locations, path.location_id);
+      const order = location.floors.length;
+      const id = body.id ?? `${location.id}-${order}`;
+      const floor = { ...body, ...NO_PLAN, id, locationId: location.id, order };
+      location.floors = [...removeFloor(floor), floor];
       return floor;
     }),
     defineRoute('patch', '/admin/floors/{floor_id}', ({ path, body }) => {

@@ -1,14 +1,14 @@
-import type { ClosurePeriod } from '../../../src/services/admin/closures-api';
 import type { Schema } from '../../../src/types/api';
 import { addDays } from '../../../src/utils/calendar-dates';
+import type { DateRange } from '../../../src/utils/date-ranges';
 import { defineRoute, requireById, type FakeRoute } from '../fake-route';
 import type { FakeState } from '../fake-state';
 
-function isWithinPeriod(date: string, period: ClosurePeriod): boolean {
+function isWithinPeriod(date: string, period: DateRange): boolean {
   return period.startDate <= date && date <= period.endDate;
 }
 
-function reopenDates(location: Schema<'Location'>, period: ClosurePeriod): void {
+function reopenDates(location: Schema<'Location'>, period: DateRange): void {
   location.closures = location.closures.filter(({ date }) => !isWithinPeriod(date, period));
 }
 
@@ -23,7 +23,7 @@ function closeDates(location: Schema<'Location'>, closure: Schema<'ClosureReques
 export function createClosureRoutes(state: FakeState): FakeRoute[] {
   function listAffectedBookings(
     locationId: string | undefined,
-    period: ClosurePeriod,
+    period: DateRange,
   ): Schema<'Booking'>[] {
     return state.bookings
       .filter(booking => booking.locationId === locationId && booking.status === 'booked')

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { TextFieldProps } from '../../components/inputs/TextField';
 import { MAX_REASON_LENGTH } from '../../constants/text-limits';
 import { t } from '../../i18n/i18n';
+import { buildTextSchema } from './text-schema';
 
 /** The reason that an administrator gives for a closure or a cancellation. */
 export const REASON_INPUT: TextFieldProps = {
@@ -14,11 +15,7 @@ export const REASON_INPUT: TextFieldProps = {
   returnKeyType: 'done',
 };
 
-// Pasted text may hold tabs or line breaks, which the server refuses.
-const reasonSchema = Joi.string()
-  .trim()
-  .replace(/\s+/g, ' ')
-  .messages({ 'string.empty': t('adminOffice.reason.required') });
+const reasonSchema = buildTextSchema(t('adminOffice.reason.required'));
 
 export function useReasonForm(): UseFormReturn<{ reason: string }> {
   return useForm<{ reason: string }>({

@@ -1,11 +1,10 @@
 import type { Schema } from '../../types/api';
+import type { DateRange } from '../../utils/date-ranges';
 import { sendRequest } from '../http/send-request';
-
-export type ClosurePeriod = Omit<Schema<'ClosureRequest'>, 'reason'>;
 
 export function fetchClosureImpact(
   locationId: string,
-  period: ClosurePeriod,
+  period: DateRange,
 ): Promise<Schema<'ClosureImpact'>> {
   return sendRequest('get', '/admin/locations/{location_id}/closures/impact', {
     path: { location_id: locationId },
@@ -25,7 +24,7 @@ export function createClosure(
 
 export function deleteClosure(
   locationId: string,
-  { startDate, endDate }: ClosurePeriod,
+  { startDate, endDate }: DateRange,
 ): Promise<void> {
   return sendRequest('delete', '/admin/locations/{location_id}/closures', {
     path: { location_id: locationId },

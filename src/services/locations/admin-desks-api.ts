@@ -43,6 +43,11 @@ export function fetchDeskBookingCount(deskId: string): Promise<Schema<'DeskBooki
   return sendRequest('get', '/admin/desks/{desk_id}/booking-count', { path: { desk_id: deskId } });
 }
 
+export function fetchUnprintableNames(floorId: string): Promise<string[]> {
+  const path = { floor_id: floorId };
+  return sendRequest('get', '/admin/floors/{floor_id}/qr-labels/unprintable-names', { path });
+}
+
 export function downloadFloorQrLabels(floorId: string): Promise<ArrayBuffer> {
   return downloadFile(buildUrl('/admin/floors/{floor_id}/qr-labels', { floor_id: floorId }));
 }

@@ -114,8 +114,6 @@ const closures = {
   add: 'Add closure',
   emptyTitle: 'No closures planned',
   emptyDescription: 'Add the days when {{location}} is shut, so that nobody books a desk.',
-  missingTitle: 'This location was deleted',
-  missingDescription: 'Go back to choose another one.',
   newTitle: 'New closure',
   reasonPlaceholder: 'Bank holiday',
   reasonHint: 'People see this when they pick a date.',
@@ -141,7 +139,6 @@ const closures = {
 
 const dayBookings = {
   title: 'Bookings',
-  floor: 'Floor',
   date: 'Date',
   previousDay: 'Previous day',
   nextDay: 'Next day',
@@ -181,7 +178,7 @@ const failedEmails = {
     booked: 'Booking confirmation',
     cancelled: 'Cancellation',
     checkedIn: 'Check-in confirmation',
-    noShow: 'Missed check-in',
+    noShow: 'No-show',
     rescheduled: 'Time change',
     transferred: 'Handover',
   },

@@ -1,9 +1,6 @@
 import type { ErrorTranslations } from '../../error-translations';
 
 export const floorEditor = {
-  title: 'Floor',
-  missingTitle: 'This floor was deleted',
-  missingDescription: 'Go back to choose another one.',
   hintsByRowStep: {
     inactive: 'Tap to add a desk. Drag a desk to move it.',
     awaitingStart: 'Tap the first desk of the row.',
@@ -47,13 +44,25 @@ export const floorEditor = {
     subtitle: 'Stick it on the desk so people can check in.',
     share: 'Share or print',
     printAll: 'Print all {{deskCount}} on this floor',
-    printFloor: 'Print desk stickers',
     replace: 'Replace this code',
     replaceTitle: 'Replace the code for {{label}}?',
     replaceDescription: 'The old sticker stops working straight away, so print the new one next.',
     replaceConfirm: 'Replace code',
     deskFileName: 'Desk {{label}} sticker',
     floorFileName: '{{name}} desk stickers',
+  },
+  stickers: {
+    title: 'Print desk stickers',
+    subtitle: 'Print at 100% on label sheets, or on paper and cut along the lines.',
+    stickerCount_one: '{{count}} sticker',
+    stickerCount_other: '{{count}} stickers',
+    stickerSize: '63.5 × 72 mm',
+    pageCount_one: '{{count}} page',
+    pageCount_other: '{{count}} pages',
+    pageSize: 'A4',
+    unprintable_one: 'Some letters in “{{name}}” will print as “?”. The QR codes still work.',
+    unprintable_other:
+      'Some letters in {{count}} names, such as “{{name}}”, will print as “?”. The QR codes still work.',
   },
   plan: {
     emptyTitle: 'Upload the floor plan',

@@ -47,7 +47,7 @@ export const insights = {
     },
     noShow: {
       title: 'No-shows',
-      calculation: '{{noShowCount, number}} missed, {{checkInCount, number}} checked in',
+      calculation: 'No-shows: {{noShowCount, number}} · Check-ins: {{checkInCount, number}}',
       explanation:
         'The share of bookings where nobody checked in on time. Cancelled bookings don’t count, nor do those still waiting for check-in.',
     },
@@ -71,12 +71,9 @@ export const insights = {
   heatMap: {
     title: 'Heat map',
     description: 'Desk use on the plan',
-    floor: 'Floor',
     hint: 'Tap a desk to see its figure',
     deskDays_one: 'Used on {{occupiedDayCount}} of {{count}} open day',
     deskDays_other: 'Used on {{occupiedDayCount}} of {{count}} open days',
-    noFloorTitle: 'This floor has been deleted',
-    noFloorDescription: 'Its bookings still count in Insights, but it has no plan to show.',
   },
   export: {
     title: 'Export bookings',

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,8 @@ import { radius, spacing } from '../../../themes/dimensions';
 import { createThemedStyles } from '../../../themes/theme';
 import { parseDate } from '../../../utils/calendar-dates';
 import { formatDate } from '../../../utils/date-formats';
-import { formatPeriod, type Closure } from './closure-periods';
+import { formatDateRange } from '../../../utils/date-ranges';
+import type { Closure } from './closure-periods';
 
 const TILE_SIZE = 52;
 
@@ -24,7 +25,7 @@ export function ClosureCard({ closure, onRemove }: ClosureCardProps): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const dates = formatPeriod(closure);
+  const dates = formatDateRange(closure);
 
   return (
     <Card style={styles.card}>
@@ -45,7 +46,7 @@ export function ClosureCard({ closure, onRemove }: ClosureCardProps): ReactEleme
         trailing={
           onRemove && (
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               color="textMuted"
               accessibilityLabel={t('adminOffice.closures.remove', {
                 reason: closure.reason,

@@ -5,7 +5,8 @@ import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { useDeleteClosure } from '../../../hooks/useClosures';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { showToast } from '../../../services/toast/toast';
-import { formatPeriod, type Closure } from './closure-periods';
+import { formatDateRange } from '../../../utils/date-ranges';
+import type { Closure } from './closure-periods';
 
 interface ClosureRemovalDialogProps {
   locationId: string;
@@ -34,7 +35,7 @@ export function ClosureRemovalDialog({
       tone="success"
       title={t('adminOffice.closures.removeTitle')}
       description={t('adminOffice.closures.removeDescription', {
-        dates: closure ? formatPeriod(closure) : '',
+        dates: closure ? formatDateRange(closure) : '',
       })}
       confirmLabel={t('adminOffice.closures.removeConfirm')}
       isDisabled={!isOnline}

@@ -1,12 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useAdminLocations } from '../../../hooks/useAdminLocations';
+import { DeletedState } from '../DeletedState';
 import { ClosureList } from './ClosureList';
 
 type ClosuresScreenProps = StaticScreenProps<{ locationId: string }>;
@@ -21,14 +20,7 @@ export function ClosuresScreen({ route }: ClosuresScreenProps): ReactElement {
       return <QueryFallback query={locations} />;
     }
     if (!location) {
-      return (
-        <EmptyState
-          icon={MapPinOff}
-          tone="warning"
-          title={t('adminOffice.closures.missingTitle')}
-          description={t('adminOffice.closures.missingDescription')}
-        />
-      );
+      return <DeletedState recordType="location" />;
     }
     return <ClosureList location={location} />;
   }

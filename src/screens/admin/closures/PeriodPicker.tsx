@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from '../../../components/inputs/DateTimeRow';
 import { ListGroup } from '../../../components/lists/ListGroup';
-import type { ClosurePeriod } from '../../../services/admin/closures-api';
 import { addDays } from '../../../utils/calendar-dates';
 import { formatDate } from '../../../utils/date-formats';
+import type { DateRange } from '../../../utils/date-ranges';
 import { movePeriodStart } from './closure-periods';
 
 const CLOSURE_HORIZON_DAYS = 730;
 
 interface PeriodPickerProps {
-  period: ClosurePeriod;
+  period: DateRange;
   today: string;
-  onChange(period: ClosurePeriod): void;
+  onChange(period: DateRange): void;
 }
 
 export function PeriodPicker({ period, today, onChange }: PeriodPickerProps): ReactElement {

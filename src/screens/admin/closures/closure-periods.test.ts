@@ -1,4 +1,4 @@
-import { formatPeriod, groupClosedDates, movePeriodStart } from './closure-periods';
+import { groupClosedDates, movePeriodStart } from './closure-periods';
 
 function buildClosedDate(date: string, reason = 'Repairs') {
   return { id: date, date, reason };
@@ -40,12 +40,4 @@ describe('movePeriodStart', () => {
   it('moves an end that the start has passed', () => {
     expect(movePeriodStart(week, '2027-03-15').endDate).toBe('2027-03-15');
   });
-});
-
-it.each([
-  ['2027-03-05', '2027-03-05', 'Fri 5 Mar 2027'],
-  ['2027-03-26', '2027-03-29', '26 Mar – 29 Mar 2027'],
-  ['2027-12-24', '2028-01-02', '24 Dec 2027 – 2 Jan 2028'],
-])('formats %s to %s as %s', (startDate, endDate, expectedText) => {
-  expect(formatPeriod({ startDate, endDate })).toBe(expectedText);
 });

@@ -1,7 +1,6 @@
-import type { ClosurePeriod } from '../../../services/admin/closures-api';
 import type { Schema } from '../../../types/api';
-import { addDays, parseDate } from '../../../utils/calendar-dates';
-import { formatDate } from '../../../utils/date-formats';
+import { addDays } from '../../../utils/calendar-dates';
+import type { DateRange } from '../../../utils/date-ranges';
 
 export type Closure = Schema<'ClosureRequest'>;
 
@@ -20,16 +19,7 @@ export function groupClosedDates(closedDates: Schema<'LocationClosure'>[]): Clos
 }
 
 /** A single day stays a single day, and a longer period keeps its end while that is valid. */
-export function movePeriodStart(period: ClosurePeriod, startDate: string): ClosurePeriod {
+export function movePeriodStart(period: DateRange, startDate: string): DateRange {
   const keepsEnd = period.startDate !== period.endDate && startDate <= period.endDate;
   return { startDate, endDate: keepsEnd ? period.endDate : startDate };
-}
-
-export function formatPeriod({ startDate, endDate }: ClosurePeriod): string {
-  const lastDay = formatDate(endDate, 'dayMonthYear');
-  if (startDate === endDate) {
-    return `${formatDate(endDate, 'weekday')} ${lastDay}`;
-  }
-  const isWithinOneYear = parseDate(startDate).isSame(parseDate(endDate), 'year');
-  return `${formatDate(startDate, isWithinOneYear ? 'dayShortMonth' : 'dayMonthYear')} – ${lastDay}`;
 }

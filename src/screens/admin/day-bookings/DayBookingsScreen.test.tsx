@@ -35,7 +35,7 @@ it('switches to another floor', async () => {
   await renderWithBooking({ deskId: 'manchester-floor-1-A-01' });
   await pressButton('Floor 2');
 
-  await pressControl('radio', /Manchester/);
+  await pressControl('radio', /Canal Works/);
 
   expect(screen.getByRole('button', { name: 'Maya Rao' })).toBeOnTheScreen();
 });

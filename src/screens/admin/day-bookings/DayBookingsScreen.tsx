@@ -6,8 +6,7 @@ import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useAdminLocations } from '../../../hooks/useAdminLocations';
-import type { Schema } from '../../../types/api';
-import type { SelectOption } from '../../../types/select-option';
+import { listFloorOptions } from '../floor-options';
 import { FloorBookingList } from './FloorBookingList';
 import { FloorOptionRow } from './FloorOptionRow';
 
@@ -20,7 +19,7 @@ export function DayBookingsScreen(): ReactElement {
     if (!locations.data) {
       return <QueryFallback query={locations} />;
     }
-    const floors = listFloorOptions(locations.data);
+    const floors = locations.data.flatMap(listFloorOptions);
     const floor = floors.find(({ value }) => value === floorId) ?? floors.at(0);
     if (!floor) {
       return (
@@ -44,11 +43,5 @@ export function DayBookingsScreen(): ReactElement {
       <ScreenHeader title={t('adminOffice.dayBookings.title')} />
       {renderContent()}
     </Screen>
-  );
-}
-
-function listFloorOptions(locations: Schema<'AdminLocation'>[]): SelectOption<string>[] {
-  return locations.flatMap(({ name, city, floors }) =>
-    floors.map(floor => ({ value: floor.id, label: floor.name, description: `${name}, ${city}` })),
   );
 }

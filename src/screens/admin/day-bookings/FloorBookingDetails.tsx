@@ -2,7 +2,7 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { BookingStatusBadge } from '../../../components/feedback/BookingStatusBadge';
@@ -17,38 +17,32 @@ import type { Schema } from '../../../types/api';
 import { getCheckInPhase } from '../../../utils/check-in-phase';
 import { formatDate } from '../../../utils/date-formats';
 import { PersonSummary } from '../PersonSummary';
-import { CancellationForm } from './CancellationForm';
 import { getOwnerName } from './owner-name';
 
 interface FloorBookingDetailsProps {
   booking: Schema<'FloorBooking'>;
-  onDone(): void;
+  onCheckedIn(): void;
+  onPressCancel(): void;
 }
 
-export function FloorBookingDetails({ booking, onDone }: FloorBookingDetailsProps): ReactElement {
+export function FloorBookingDetails({
+  booking,
+  onCheckedIn,
+  onPressCancel,
+}: FloorBookingDetailsProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { formatInstant, formatTimeRange } = useTimeFormats();
   const phase = getCheckInPhase(booking, useServerClock());
   const checkIn = useCheckInAsAdmin(booking.id);
-  const [isCancelling, setIsCancelling] = useState(false);
   const name = getOwnerName(booking);
   const isCancellable = phase !== 'checkedIn' && phase !== 'inactive';
 
   function reportCheckIn(): void {
     showToast('success', t('adminOffice.dayBookings.checkedIn', { name }));
-    onDone();
+    onCheckedIn();
   }
 
-  if (isCancelling) {
-    return (
-      <CancellationForm
-        booking={booking}
-        onDone={onDone}
-        onDismiss={() => setIsCancelling(false)}
-      />
-    );
-  }
   return (
     <>
       <PersonSummary
@@ -89,7 +83,7 @@ export function FloorBookingDetails({ booking, onDone }: FloorBookingDetailsProp
           variant="danger"
           label={t('adminOffice.dayBookings.cancel')}
           isDisabled={!isOnline}
-          onPress={() => setIsCancelling(true)}
+          onPress={onPressCancel}
         />
       )}
     </>

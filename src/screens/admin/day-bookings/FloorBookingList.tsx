@@ -16,6 +16,7 @@ import { useTimeFormats } from '../../../hooks/useTimeFormats';
 import type { Schema } from '../../../types/api';
 import { formatDate } from '../../../utils/date-formats';
 import { AttendanceTiles } from './AttendanceTiles';
+import { CancellationFormSheet } from './CancellationFormSheet';
 import { DayStepper } from './DayStepper';
 import { FloorBookingDetails } from './FloorBookingDetails';
 import { getOwnerName } from './owner-name';
@@ -30,11 +31,15 @@ export function FloorBookingList({ floorId, floorPicker }: FloorBookingListProps
   const { formatTimeRange } = useTimeFormats();
   const [date, setDate] = useState(useServerClock().date);
   const [search, setSearch] = useState('');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [pressedBooking, setPressedBooking] = useState<Schema<'FloorBooking'>>();
+  const [sheet, setSheet] = useState<'details' | 'cancellation' | null>(null);
+  const closeSheet = (): void => setSheet(null);
   const debouncedSearch = useDebouncedValue(search.trim());
   const bookings = useFloorBookings(floorId, { date, search: debouncedSearch });
   const pages = bookings.data?.pages ?? [];
-  const selectedBooking = pages.flatMap(page => page.items).find(({ id }) => id === selectedId);
+  const items = pages.flatMap(page => page.items);
+  // A cancelled booking leaves the list before its sheet has closed.
+  const selectedBooking = items.find(({ id }) => id === pressedBooking?.id) ?? pressedBooking;
   const emptyReason = debouncedSearch ? 'noMatch' : 'empty';
 
   const renderBooking = (booking: Schema<'FloorBooking'>): ReactElement => (
@@ -44,7 +49,8 @@ export function FloorBookingList({ floorId, floorPicker }: FloorBookingListProps
       badge={<BookingStatusBadge status={booking.status} />}
       onPress={() => {
         Keyboard.dismiss();
-        setSelectedId(booking.id);
+        setPressedBooking(booking);
+        setSheet('details');
       }}
     />
   );
@@ -78,11 +84,22 @@ export function FloorBookingList({ floorId, floorPicker }: FloorBookingListProps
           />
         }
       />
-      <Sheet isOpen={selectedBooking !== undefined} onClose={() => setSelectedId(null)}>
-        {selectedBooking && (
-          <FloorBookingDetails booking={selectedBooking} onDone={() => setSelectedId(null)} />
-        )}
-      </Sheet>
+      {selectedBooking && (
+        <>
+          <Sheet isOpen={sheet === 'details'} onClose={closeSheet}>
+            <FloorBookingDetails
+              booking={selectedBooking}
+              onCheckedIn={closeSheet}
+              onPressCancel={() => setSheet('cancellation')}
+            />
+          </Sheet>
+          <CancellationFormSheet
+            isOpen={sheet === 'cancellation'}
+            booking={selectedBooking}
+            onClose={closeSheet}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -35,7 +35,7 @@ export function FloorOptionRow({
       />
       <OptionSheet
         isOpen={isOpen}
-        title={t('adminOffice.dayBookings.floor')}
+        title={t('adminLocations.floor.title')}
         options={floors}
         value={selectedFloor.value}
         onChange={onChange}

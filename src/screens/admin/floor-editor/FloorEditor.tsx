@@ -1,19 +1,12 @@
-import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/buttons/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useShareFloorQrLabels } from '../../../hooks/useShareQrLabels';
 import { DeskEditor, type DeskEditorProps } from './DeskEditor';
 import { FirstPlanPrompt } from './plan-upload/FirstPlanPrompt';
 import { ReplacePlanButton } from './plan-upload/ReplacePlanButton';
+import { PrintLabelsButton } from './qr-labels/PrintLabelsButton';
 
 export function FloorEditor({ floor, savedDesks }: DeskEditorProps): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const shareQrLabels = useShareFloorQrLabels();
   const hasDesks = savedDesks.length > 0;
 
   if (floor.planImageUrl === null && !hasDesks) {
@@ -28,13 +21,7 @@ export function FloorEditor({ floor, savedDesks }: DeskEditorProps): ReactElemen
   const actions = (
     <>
       <ReplacePlanButton floor={floor} hasDesks={hasDesks} />
-      <IconButton
-        icon={Printer}
-        accessibilityLabel={t('floorEditor.code.printFloor')}
-        isDisabled={!isOnline || !hasDesks}
-        isLoading={shareQrLabels.isPending}
-        onPress={() => shareQrLabels.mutate(floor)}
-      />
+      <PrintLabelsButton floor={floor} deskCount={savedDesks.length} />
     </>
   );
 

@@ -1,13 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useAdminDesks } from '../../../hooks/useAdminDesks';
 import { useAdminLocations } from '../../../hooks/useAdminLocations';
+import { DeletedState } from '../DeletedState';
 import { FloorEditor } from './FloorEditor';
 import { FloorEditorSkeleton } from './FloorEditorSkeleton';
 
@@ -26,14 +25,9 @@ export function FloorEditorScreen({ route }: StaticScreenProps<{ floorId: string
   const isDeleted = !floor && locationsQuery.isSuccess && locationsQuery.fetchStatus === 'idle';
   return (
     <Screen>
-      <ScreenHeader title={floor?.name ?? t('floorEditor.title')} />
+      <ScreenHeader title={floor?.name ?? t('adminLocations.floor.title')} />
       {isDeleted ? (
-        <EmptyState
-          icon={Layers}
-          tone="neutral"
-          title={t('floorEditor.missingTitle')}
-          description={t('floorEditor.missingDescription')}
-        />
+        <DeletedState recordType="floor" />
       ) : (
         <QueryFallback
           query={floor ? desksQuery : locationsQuery}

@@ -6,6 +6,7 @@ import type { TextFieldProps } from '../../../components/inputs/TextField';
 import { t } from '../../../i18n/i18n';
 import type { EditorDesk } from '../../../utils/desk-edits';
 import { isLabelUsed } from '../../../utils/desk-labels';
+import { buildTextSchema } from '../text-schema';
 
 const MAX_LABEL_LENGTH = 30;
 
@@ -22,24 +23,20 @@ export const DESK_LABEL_INPUT: TextFieldProps = {
   returnKeyType: 'done',
 };
 
-/** A form for one label that none of `otherDesks` has. */
+/** A form for one label that none of `otherDesks` has. It resets when `currentLabel` changes. */
 export function useDeskLabelForm(
-  initialLabel: string,
+  currentLabel: string,
   otherDesks: EditorDesk[],
 ): UseFormReturn<DeskLabelValues> {
-  const labelSchema = Joi.string()
-    .trim()
+  const labelSchema = buildTextSchema(t('floorEditor.desk.labelRequired'))
     .custom((label, helpers) =>
       isLabelUsed(label, otherDesks) ? helpers.error('any.invalid') : label,
     )
-    .messages({
-      'string.empty': t('floorEditor.desk.labelRequired'),
-      'any.invalid': t('errors.deskLabelTaken'),
-    });
+    .messages({ 'any.invalid': t('errors.deskLabelTaken') });
 
   return useForm<DeskLabelValues>({
     mode: 'onChange',
-    defaultValues: { label: initialLabel },
+    values: { label: currentLabel },
     resolver: joiResolver(Joi.object<DeskLabelValues>({ label: labelSchema })),
     // The tray submits on blur, so refocusing an invalid field would trap the keyboard.
     shouldFocusError: false,

@@ -5,7 +5,8 @@ import { DateTimeRow } from '../../../components/inputs/DateTimeRow';
 import { FieldMessage } from '../../../components/inputs/FieldMessage';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { formatDate } from '../../../utils/date-formats';
-import { validateDateRange, type DateRange } from './report-periods';
+import type { DateRange } from '../../../utils/date-ranges';
+import { validateDateRange } from './report-periods';
 
 const FIELDS = ['startDate', 'endDate'] as const;
 

@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useExportBookings } from '../../../hooks/useReports';
-import { formatDateRange, type DateRange } from './report-periods';
+import { formatDateRange, type DateRange } from '../../../utils/date-ranges';
 import type { ReportScope } from './report-scopes';
 
 interface ExportButtonProps {

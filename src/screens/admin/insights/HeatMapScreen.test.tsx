@@ -66,5 +66,5 @@ it('keeps the dates that were chosen in Insights', async () => {
 it('says when the floor has been deleted', async () => {
   await renderHeatMap('archived-floor');
 
-  expect(screen.getByText('This floor has been deleted')).toBeOnTheScreen();
+  expect(screen.getByText('This floor was deleted')).toBeOnTheScreen();
 });

@@ -1,12 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useAdminLocations } from '../../../hooks/useAdminLocations';
+import { DeletedState } from '../DeletedState';
 import { HeatMap } from './HeatMap';
 import { HeatMapSkeleton } from './HeatMapSkeleton';
 import { ReportFilters } from './ReportFilters';
@@ -34,18 +33,12 @@ export function HeatMapScreen({ route: { params } }: HeatMapScreenProps): ReactE
     const scope = scopes.find(({ value }) => value === floorId);
     const floor = findFirstFloor(locations, { floorId });
     if (!scope || !floor) {
-      return (
-        <EmptyState
-          icon={Layers}
-          title={t('insights.heatMap.noFloorTitle')}
-          description={t('insights.heatMap.noFloorDescription')}
-        />
-      );
+      return <DeletedState recordType="floor" />;
     }
     return (
       <>
         <ReportFilters
-          scopeTitle={t('insights.heatMap.floor')}
+          scopeTitle={t('adminLocations.floor.title')}
           scopes={scopes}
           scope={scope}
           period={period}

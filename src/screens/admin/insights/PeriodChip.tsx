@@ -5,14 +5,9 @@ import { Chip } from '../../../components/buttons/Chip';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useServerClock } from '../../../hooks/useServerClock';
+import { formatDateRange } from '../../../utils/date-ranges';
 import { DateRangeForm } from './DateRangeForm';
-import {
-  formatDateRange,
-  getDateRange,
-  isPreset,
-  PRESETS,
-  type ReportPeriod,
-} from './report-periods';
+import { getDateRange, isPreset, PRESETS, type ReportPeriod } from './report-periods';
 
 interface PeriodChipProps {
   period: ReportPeriod;

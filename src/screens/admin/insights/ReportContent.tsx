@@ -6,6 +6,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Typography } from '../../../components/typography/Typography';
 import { spacing } from '../../../themes/dimensions';
 import type { Schema } from '../../../types/api';
+import { formatDateRange, type DateRange } from '../../../utils/date-ranges';
 import { DeskRanking } from './DeskRanking';
 import { EmptyReport } from './EmptyReport';
 import { HeatMapCard } from './HeatMapCard';
@@ -13,7 +14,7 @@ import { MetricSheet, type Metric } from './MetricSheet';
 import { RateTiles } from './RateTiles';
 import { ReportCard } from './ReportCard';
 import { WeekdayChart } from './WeekdayChart';
-import { formatDateRange, type DateRange, type ReportPeriod } from './report-periods';
+import type { ReportPeriod } from './report-periods';
 import { findFirstFloor, type ReportScope } from './report-scopes';
 
 interface ReportContentProps {

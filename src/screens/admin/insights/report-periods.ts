@@ -1,17 +1,11 @@
-import { addDays, parseDate } from '../../../utils/calendar-dates';
-import { formatDate } from '../../../utils/date-formats';
+import { addDays } from '../../../utils/calendar-dates';
+import type { DateRange } from '../../../utils/date-ranges';
 
 const MAX_RANGE_DAYS = 366;
 
 export const PRESETS = ['today', 'week', 'fourWeeks', 'twelveWeeks', 'year'] as const;
 
 export type Preset = (typeof PRESETS)[number];
-
-/** Both dates are inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export type ReportPeriod = Preset | DateRange;
 
@@ -40,13 +34,4 @@ export function validateDateRange({
     return 'dateRangeReversed';
   }
   return endDate >= addDays(startDate, MAX_RANGE_DAYS) ? 'dateRangeTooLong' : undefined;
-}
-
-export function formatDateRange({ startDate, endDate }: DateRange): string {
-  const end = formatDate(endDate, 'dayMonthYear');
-  if (startDate === endDate) {
-    return end;
-  }
-  const isSameYear = parseDate(startDate).isSame(parseDate(endDate), 'year');
-  return `${formatDate(startDate, isSameYear ? 'dayShortMonth' : 'dayMonthYear')} – ${end}`;
 }

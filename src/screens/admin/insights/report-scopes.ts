@@ -1,9 +1,9 @@
 import Building from 'lucide-react-native/icons/building';
 import Globe from 'lucide-react-native/icons/globe';
-import Layers from 'lucide-react-native/icons/layers';
 import { t } from '../../../i18n/i18n';
 import type { Schema } from '../../../types/api';
 import type { SelectOption } from '../../../types/select-option';
+import { listFloorOptions } from '../floor-options';
 
 type AdminLocation = Schema<'AdminLocation'>;
 
@@ -30,13 +30,10 @@ function buildLocationScope({ id, name, city }: AdminLocation): ReportScope {
 }
 
 export function listFloorScopes(location: AdminLocation): ReportScope[] {
-  return location.floors.map(({ id, name }) => ({
-    value: id,
-    label: name,
-    description: location.name,
-    fullName: `${location.name}, ${name}`,
-    icon: Layers,
-    filter: { floorId: id },
+  return listFloorOptions(location).map(option => ({
+    ...option,
+    fullName: `${location.name}, ${option.label}`,
+    filter: { floorId: option.value },
   }));
 }
 

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { Sheet } from '../../../components/sheets/Sheet';
 import { useCreateFloor } from '../../../hooks/useAdminLocations';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { usePlatform } from '../../../platform/platform-context';
 import { sizes } from '../../../themes/dimensions';
 import type { Schema } from '../../../types/api';
-import { FloorForm } from './FloorForm';
+import { FloorFormSheet } from './FloorFormSheet';
 
 interface AddFloorRowProps {
   location: Schema<'AdminLocation'>;
@@ -17,12 +17,15 @@ interface AddFloorRowProps {
 
 export function AddFloorRow({ location, onAdded }: AddFloorRowProps): ReactElement {
   const { t } = useTranslation();
+  const platform = usePlatform();
   const isOnline = useIsOnline();
   const createFloor = useCreateFloor(location.id);
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  // One id per opening of the form, so that saving again after a lost response adds no duplicate.
+  const [newFloorId, setNewFloorId] = useState<string>();
+  const closeForm = (): void => setNewFloorId(undefined);
 
   function handleCreated(floor: Schema<'Floor'>): void {
-    setIsFormOpen(false);
+    closeForm();
     onAdded(floor.id);
   }
 
@@ -35,20 +38,19 @@ export function AddFloorRow({ location, onAdded }: AddFloorRowProps): ReactEleme
         label={t('adminLocations.floor.add')}
         accessibilityLabel={t('adminLocations.floor.addTo', { name: location.name })}
         isDisabled={!isOnline}
-        onPress={() => setIsFormOpen(true)}
+        onPress={() => setNewFloorId(platform.createUuid())}
         style={styles.button}
       />
-      <Sheet
-        isOpen={isFormOpen}
+      <FloorFormSheet
+        isOpen={newFloorId !== undefined}
         title={t('adminLocations.floor.newTitle')}
         subtitle={location.name}
-        onClose={() => setIsFormOpen(false)}
-      >
-        <FloorForm
-          isSaving={createFloor.isPending}
-          onSubmit={values => createFloor.mutate(values, { onSuccess: handleCreated })}
-        />
-      </Sheet>
+        isSaving={createFloor.isPending}
+        onSubmit={values =>
+          createFloor.mutate({ ...values, id: newFloorId }, { onSuccess: handleCreated })
+        }
+        onClose={closeForm}
+      />
     </>
   );
 }

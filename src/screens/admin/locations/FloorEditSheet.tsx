@@ -2,11 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Sheet } from '../../../components/sheets/Sheet';
 import { useDeleteFloor, useUpdateFloor } from '../../../hooks/useAdminLocations';
 import type { Schema } from '../../../types/api';
 import { DeleteDialog } from './DeleteDialog';
-import { FloorForm } from './FloorForm';
+import { FloorFormSheet } from './FloorFormSheet';
 
 interface FloorEditSheetProps {
   floor: Schema<'Floor'>;
@@ -21,23 +20,21 @@ export function FloorEditSheet({ floor, onClose }: FloorEditSheetProps): ReactEl
 
   return (
     <>
-      <Sheet
+      <FloorFormSheet
         isOpen={!isDeleteDialogOpen}
         title={t('adminLocations.floor.editTitle')}
+        floor={floor}
+        isSaving={updateFloor.isPending}
+        onSubmit={values => updateFloor.mutate(values, { onSuccess: onClose })}
         onClose={onClose}
       >
-        <FloorForm
-          initialName={floor.name}
-          isSaving={updateFloor.isPending}
-          onSubmit={values => updateFloor.mutate(values, { onSuccess: onClose })}
-        />
         <Button
           variant="danger"
           icon={Trash}
           label={t('adminLocations.floor.delete')}
           onPress={() => setIsDeleteDialogOpen(true)}
         />
-      </Sheet>
+      </FloorFormSheet>
       <DeleteDialog
         isOpen={isDeleteDialogOpen}
         recordId={floor.id}

@@ -19,7 +19,7 @@ import { spacing } from '../../../themes/dimensions';
 import type { Schema } from '../../../types/api';
 import { DeleteDialog } from './DeleteDialog';
 import { FloorListSheet } from './FloorListSheet';
-import { LocationForm } from './LocationForm';
+import { LocationFormSheet } from './LocationFormSheet';
 
 interface LocationMenuProps {
   location: Schema<'AdminLocation'>;
@@ -92,17 +92,14 @@ export function LocationMenu({ location }: LocationMenuProps): ReactElement {
           onPress={() => setSheet('delete')}
         />
       </Sheet>
-      <Sheet
+      <LocationFormSheet
         isOpen={sheet === 'edit'}
         title={t('adminLocations.location.edit')}
+        location={location}
+        isSaving={updateLocation.isPending}
+        onSubmit={values => updateLocation.mutate(values, { onSuccess: closeSheet })}
         onClose={closeSheet}
-      >
-        <LocationForm
-          location={location}
-          isSaving={updateLocation.isPending}
-          onSubmit={values => updateLocation.mutate(values, { onSuccess: closeSheet })}
-        />
-      </Sheet>
+      />
       <FloorListSheet isOpen={sheet === 'floors'} floors={location.floors} onClose={closeSheet} />
       <DeleteDialog
         isOpen={sheet === 'delete'}

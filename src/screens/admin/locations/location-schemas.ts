@@ -1,18 +1,16 @@
 import Joi from 'joi';
 import { t } from '../../../i18n/i18n';
 import type { Schema } from '../../../types/api';
+import { buildTextSchema } from '../text-schema';
 
-export const MAX_NAME_LENGTH = 100;
+export type LocationValues = Omit<Schema<'LocationCreate'>, 'id'>;
+export type FloorValues = Omit<Schema<'FloorCreate'>, 'id'>;
 
-function buildNameSchema(requiredMessage: string): Joi.StringSchema {
-  return Joi.string().trim().messages({ 'string.empty': requiredMessage });
-}
-
-export const locationSchema = Joi.object<Schema<'LocationCreate'>>({
-  name: buildNameSchema(t('adminLocations.location.nameRequired')),
-  city: buildNameSchema(t('adminLocations.location.cityRequired')),
+export const locationSchema = Joi.object<LocationValues>({
+  name: buildTextSchema(t('adminLocations.location.nameRequired')),
+  city: buildTextSchema(t('adminLocations.location.cityRequired')),
 });
 
-export const floorSchema = Joi.object<Schema<'FloorCreate'>>({
-  name: buildNameSchema(t('adminLocations.floor.nameRequired')),
+export const floorSchema = Joi.object<FloorValues>({
+  name: buildTextSchema(t('adminLocations.floor.nameRequired')),
 });

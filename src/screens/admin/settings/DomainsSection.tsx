@@ -5,9 +5,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/buttons/Chip';
-import { Sheet } from '../../../components/sheets/Sheet';
 import { spacing } from '../../../themes/dimensions';
-import { DomainForm } from './DomainForm';
+import { DomainFormSheet } from './DomainFormSheet';
 import { SettingsSection } from './SettingsSection';
 import type { SettingsControl } from './useSettingsForm';
 
@@ -47,14 +46,12 @@ export function DomainsSection({ control }: DomainsSectionProps): ReactElement {
           onPress={() => setIsAdding(true)}
         />
       </View>
-      <Sheet
+      <DomainFormSheet
         isOpen={isAdding}
-        title={t('adminOffice.settings.domains.add')}
-        subtitle={t('adminOffice.settings.domains.sheetDescription')}
+        existingDomains={domains}
+        onSubmit={addDomain}
         onClose={() => setIsAdding(false)}
-      >
-        <DomainForm existingDomains={domains} onSubmit={addDomain} />
-      </Sheet>
+      />
     </SettingsSection>
   );
 }

@@ -7,6 +7,7 @@ import { Typography } from '../../../components/typography/Typography';
 import { radius, spacing } from '../../../themes/dimensions';
 import { createThemedStyles } from '../../../themes/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
+import { toggleItem } from '../../../utils/toggle-item';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_CIRCLE_SIZE = 40;
@@ -20,11 +21,6 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function toggleWeekday(weekday: number): void {
-    const otherWeekdays = weekdays.filter(other => other !== weekday);
-    onChange(weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday].sort());
-  }
-
   return (
     <View role="group" aria-label={t('adminOffice.settings.hours.weekdays')} style={styles.row}>
       {ISO_WEEKDAYS.map(weekday => {
@@ -36,7 +32,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             role="checkbox"
             aria-label={name}
             aria-checked={isSelected}
-            onPress={() => toggleWeekday(weekday)}
+            onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
             style={styles.cell}
           >
             <View style={[styles.circle, isSelected && styles.selectedCircle]}>

@@ -8,6 +8,7 @@ import {
   renderFloorEditor,
 } from '../../../../../test/floor-editor';
 import {
+  advanceTime,
   enterText,
   flushUpdates,
   pressButton,
@@ -64,6 +65,16 @@ describe('the tray', () => {
     await renameDesk(label);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('restores the label after a failed save', async () => {
+    const { api } = await renderSelectedDesk();
+    Object.assign(api.switches, { failure: 'server', delayMs: 100 });
+
+    await renameDesk('Window 1');
+    await advanceTime(100);
+
+    expect(screen.getByLabelText('Desk label')).toHaveDisplayValue('A-01');
   });
 
   it('saves the ticked amenities', async () => {

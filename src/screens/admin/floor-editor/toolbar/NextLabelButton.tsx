@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '../../../../components/buttons/Touchable';
-import { Sheet } from '../../../../components/sheets/Sheet';
 import { Typography } from '../../../../components/typography/Typography';
 import { radius, sizes, spacing } from '../../../../themes/dimensions';
 import { createThemedStyles } from '../../../../themes/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../../themes/typography';
 import type { DeskEditorState } from '../useDeskEditor';
-import { NextLabelForm } from './NextLabelForm';
+import { NextLabelFormSheet } from './NextLabelFormSheet';
 
 const MIN_BUTTON_WIDTH = 80;
 const COMPACT_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
@@ -40,14 +39,13 @@ export function NextLabelButton({ editor }: NextLabelButtonProps): ReactElement 
           {editor.nextLabel}
         </Typography>
       </Touchable>
-      <Sheet
+      <NextLabelFormSheet
         isOpen={isFormOpen}
-        title={t('floorEditor.nextLabel.title')}
-        subtitle={t('floorEditor.nextLabel.subtitle')}
+        initialLabel={editor.nextLabel}
+        desks={editor.desks}
+        onSubmit={saveLabel}
         onClose={() => setIsFormOpen(false)}
-      >
-        <NextLabelForm initialLabel={editor.nextLabel} desks={editor.desks} onSubmit={saveLabel} />
-      </Sheet>
+      />
     </>
   );
 }

@@ -5,25 +5,39 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/inputs/FormTextField';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { buildDomainSchema } from './settings-schemas';
 
-interface DomainFormProps {
+interface DomainFormSheetProps {
+  isOpen: boolean;
   existingDomains: string[];
   onSubmit(domain: string): void;
+  onClose(): void;
 }
 
-export function DomainForm({ existingDomains, onSubmit }: DomainFormProps): ReactElement {
+export function DomainFormSheet({
+  isOpen,
+  existingDomains,
+  onSubmit,
+  onClose,
+}: DomainFormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm<{ domain: string }>({
+  const form = useForm<{ domain: string }>({
     defaultValues: { domain: '' },
     resolver: joiResolver(buildDomainSchema(existingDomains)),
   });
-  const submitForm = handleSubmit(({ domain }) => onSubmit(domain));
+  const submitForm = form.handleSubmit(({ domain }) => onSubmit(domain));
 
   return (
-    <>
+    <FormSheet
+      isOpen={isOpen}
+      form={form}
+      title={t('adminOffice.settings.domains.add')}
+      subtitle={t('adminOffice.settings.domains.sheetDescription')}
+      onClose={onClose}
+    >
       <FormTextField
-        control={control}
+        control={form.control}
         name="domain"
         icon={AtSign}
         label={t('adminOffice.settings.domains.label')}
@@ -37,6 +51,6 @@ export function DomainForm({ existingDomains, onSubmit }: DomainFormProps): Reac
         onSubmitEditing={submitForm}
       />
       <Button label={t('adminOffice.settings.domains.submit')} onPress={submitForm} />
-    </>
+    </FormSheet>
   );
 }

@@ -8,10 +8,11 @@ import { ConfirmDialog } from '../../../../components/sheets/ConfirmDialog';
 import { Sheet } from '../../../../components/sheets/Sheet';
 import { useReplaceQrToken } from '../../../../hooks/useAdminDesks';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { useShareDeskQrLabel, useShareFloorQrLabels } from '../../../../hooks/useShareQrLabels';
+import { useShareDeskQrLabel, useShareFloorQrLabels } from '../../../../hooks/useQrLabels';
 import type { Schema } from '../../../../types/api';
 import type { EditorDesk } from '../../../../utils/desk-edits';
 import { QrLabel } from './QrLabel';
+import { UnprintableNamesNotice } from './UnprintableNamesNotice';
 
 interface DeskCodeSheetProps {
   isOpen: boolean;
@@ -44,6 +45,7 @@ export function DeskCodeSheet({
         subtitle={t('floorEditor.code.subtitle')}
         onClose={onClose}
       >
+        <UnprintableNamesNotice floorId={floor.id} />
         {desk.qrToken !== undefined && <QrLabel deskLabel={desk.label} qrToken={desk.qrToken} />}
         <Button
           icon={Share}

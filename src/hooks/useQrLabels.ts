@@ -1,12 +1,25 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from '../i18n/i18n';
 import type { SharedFile } from '../platform/platform';
 import { usePlatform } from '../platform/platform-context';
-import { downloadDeskQrLabel, downloadFloorQrLabels } from '../services/locations/admin-desks-api';
+import {
+  downloadDeskQrLabel,
+  downloadFloorQrLabels,
+  fetchUnprintableNames,
+} from '../services/locations/admin-desks-api';
 import type { Schema } from '../types/api';
 import type { EditorDesk } from '../utils/desk-edits';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
+
+export function useUnprintableNames(floorId: string): UseQueryResult<string[]> {
+  return useQuery({
+    queryKey: ['unprintableNames', floorId],
+    queryFn: () => fetchUnprintableNames(floorId),
+    gcTime: 0,
+  });
+}
 
 export function useShareFloorQrLabels(): ApiMutation<void, Schema<'Floor'>> {
   const platform = usePlatform();

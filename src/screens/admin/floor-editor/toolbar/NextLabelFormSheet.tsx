@@ -2,30 +2,46 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/buttons/Button';
 import { FormTextField } from '../../../../components/inputs/FormTextField';
+import { FormSheet } from '../../../../components/sheets/FormSheet';
 import type { EditorDesk } from '../../../../utils/desk-edits';
 import { DESK_LABEL_INPUT, useDeskLabelForm } from '../desk-label-form';
 
-interface NextLabelFormProps {
+interface NextLabelFormSheetProps {
+  isOpen: boolean;
   initialLabel: string;
   desks: EditorDesk[];
   onSubmit(label: string): void;
+  onClose(): void;
 }
 
-export function NextLabelForm({ initialLabel, desks, onSubmit }: NextLabelFormProps): ReactElement {
+export function NextLabelFormSheet({
+  isOpen,
+  initialLabel,
+  desks,
+  onSubmit,
+  onClose,
+}: NextLabelFormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useDeskLabelForm(initialLabel, desks);
-  const submitForm = handleSubmit(({ label }) => onSubmit(label));
+  const form = useDeskLabelForm(initialLabel, desks);
+  const submitForm = form.handleSubmit(({ label }) => onSubmit(label));
 
   return (
-    <>
+    <FormSheet
+      isOpen={isOpen}
+      form={form}
+      title={t('floorEditor.nextLabel.title')}
+      subtitle={t('floorEditor.nextLabel.subtitle')}
+      onClose={onClose}
+    >
       <FormTextField
         {...DESK_LABEL_INPUT}
-        control={control}
+        control={form.control}
         name="label"
+        autoFocus
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
       <Button label={t('common.save')} onPress={submitForm} />
-    </>
+    </FormSheet>
   );
 }

@@ -6,55 +6,69 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/inputs/FormTextField';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+import { MAX_NAME_LENGTH } from '../../../constants/text-limits';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { Schema } from '../../../types/api';
-import { locationSchema, MAX_NAME_LENGTH } from './location-schemas';
+import { locationSchema, type LocationValues } from './location-schemas';
 
-interface LocationFormProps {
-  location?: Schema<'AdminLocation'>;
+interface LocationFormSheetProps {
+  isOpen: boolean;
+  title: string;
+  location?: LocationValues;
   isSaving: boolean;
-  onSubmit(values: Schema<'LocationCreate'>): void;
+  onSubmit(values: LocationValues): void;
+  onClose(): void;
 }
 
-export function LocationForm({ location, isSaving, onSubmit }: LocationFormProps): ReactElement {
+export function LocationFormSheet({
+  location,
+  isSaving,
+  onSubmit,
+  ...sheetProps
+}: LocationFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { control, handleSubmit, setFocus } = useForm<Schema<'LocationCreate'>>({
-    defaultValues: { name: location?.name ?? '', city: location?.city ?? '' },
+  const form = useForm<LocationValues>({
+    values: { name: location?.name ?? '', city: location?.city ?? '' },
     resolver: joiResolver(locationSchema),
   });
-  const submitForm = handleSubmit(onSubmit);
+  const submitForm = form.handleSubmit(onSubmit);
+
+  const footer = (
+    <Button
+      label={t('common.save')}
+      isDisabled={!isOnline}
+      isLoading={isSaving}
+      onPress={submitForm}
+    />
+  );
 
   return (
-    <>
+    <FormSheet {...sheetProps} form={form} footer={footer}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         icon={Building}
         label={t('adminLocations.location.name')}
         placeholder={t('adminLocations.location.namePlaceholder')}
         autoCapitalize="words"
+        autoFocus={!location}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('city')}
+        onSubmitEditing={() => form.setFocus('city')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="city"
         icon={MapPin}
         label={t('adminLocations.location.city')}
+        placeholder={t('adminLocations.location.cityPlaceholder')}
         autoCapitalize="words"
         textContentType="addressCity"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
         onSubmitEditing={isSaving ? undefined : submitForm}
       />
-      <Button
-        label={t('common.save')}
-        isDisabled={!isOnline}
-        isLoading={isSaving}
-        onPress={submitForm}
-      />
-    </>
+    </FormSheet>
   );
 }

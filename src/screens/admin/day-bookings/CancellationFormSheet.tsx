@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/inputs/FormTextField';
-import { Typography } from '../../../components/typography/Typography';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useCancelAsAdmin } from '../../../hooks/useFloorBookings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { showToast } from '../../../services/toast/toast';
@@ -12,43 +11,45 @@ import { formatDate } from '../../../utils/date-formats';
 import { REASON_INPUT, useReasonForm } from '../useReasonForm';
 import { getOwnerName } from './owner-name';
 
-interface CancellationFormProps {
+interface CancellationFormSheetProps {
+  isOpen: boolean;
   booking: Schema<'FloorBooking'>;
-  onDone(): void;
-  onDismiss(): void;
+  onClose(): void;
 }
 
-export function CancellationForm({
+export function CancellationFormSheet({
+  isOpen,
   booking,
-  onDone,
-  onDismiss,
-}: CancellationFormProps): ReactElement {
+  onClose,
+}: CancellationFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const cancellation = useCancelAsAdmin(booking.id);
-  const { control, handleSubmit } = useReasonForm();
+  const cancellation = useCancelAsAdmin();
+  const form = useReasonForm();
 
   function reportCancellation(): void {
     showToast('success', t('adminOffice.dayBookings.cancelled'));
-    onDone();
+    onClose();
   }
 
+  const submitForm = form.handleSubmit(({ reason }) =>
+    cancellation.mutate({ bookingId: booking.id, reason }, { onSuccess: reportCancellation }),
+  );
+
   return (
-    <>
-      <View>
-        <Typography role="heading" variant="title">
-          {t('adminOffice.dayBookings.cancelTitle')}
-        </Typography>
-        <Typography variant="detail" color="textMuted">
-          {t('adminOffice.dayBookings.cancelSubtitle', {
-            label: booking.deskLabel,
-            date: formatDate(booking.date, 'short'),
-          })}
-        </Typography>
-      </View>
+    <FormSheet
+      isOpen={isOpen}
+      form={form}
+      title={t('adminOffice.dayBookings.cancelTitle')}
+      subtitle={t('adminOffice.dayBookings.cancelSubtitle', {
+        label: booking.deskLabel,
+        date: formatDate(booking.date, 'short'),
+      })}
+      onClose={onClose}
+    >
       <FormTextField
         {...REASON_INPUT}
-        control={control}
+        control={form.control}
         name="reason"
         placeholder={t('adminOffice.dayBookings.reasonPlaceholder')}
         hint={t('adminOffice.dayBookings.reasonHint', { name: getOwnerName(booking) })}
@@ -59,11 +60,9 @@ export function CancellationForm({
         label={t('adminOffice.dayBookings.cancel')}
         isDisabled={!isOnline}
         isLoading={cancellation.isPending}
-        onPress={handleSubmit(values =>
-          cancellation.mutate(values, { onSuccess: reportCancellation }),
-        )}
+        onPress={submitForm}
       />
-      <Button variant="secondary" label={t('adminOffice.dayBookings.keep')} onPress={onDismiss} />
-    </>
+      <Button variant="secondary" label={t('adminOffice.dayBookings.keep')} onPress={onClose} />
+    </FormSheet>
   );
 }
