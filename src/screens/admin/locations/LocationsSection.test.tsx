@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeApi } from '../../../../dev/fake-api/fake-api';
+import { createFakeApi, type FakeApi } from '../../../../dev/fake-api/fake-api';
 import { addBooking } from '../../../../test/builders';
 import { createEditorApi, EMPTY_POINT } from '../../../../test/floor-editor';
 import { enterText, pressButton, pressControl } from '../../../../test/interactions';
@@ -14,6 +14,20 @@ async function renderLocationMenu() {
   const app = await renderLocations();
   await pressButton('Options for Riverside House');
   return app;
+}
+
+async function renderCompletedLocationForm() {
+  const app = await renderLocations();
+  await pressButton('Add location');
+  await enterText('Name', 'Harbour Point');
+  await enterText('City', 'Bristol');
+  return app;
+}
+
+async function saveWithLostResponse(api: FakeApi) {
+  api.switches.failure = 'lostReply';
+  await pressButton('Save');
+  api.switches.failure = 'none';
 }
 
 describe('the list', () => {
@@ -57,14 +71,41 @@ describe('the list', () => {
 
 describe('a location', () => {
   it('is listed once it is added', async () => {
-    await renderLocations();
-    await pressButton('Add location');
-    await enterText('Name', 'Harbour Point');
-    await enterText('City', 'Bristol');
+    await renderCompletedLocationForm();
 
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Add floor to Harbour Point' })).toBeOnTheScreen();
+  });
+
+  it.each(['Retry', 'Save'])('is added once if %s follows a lost response', async buttonName => {
+    const { api } = await renderCompletedLocationForm();
+    await saveWithLostResponse(api);
+
+    await pressButton(buttonName);
+
+    expect(screen.getAllByText('Bristol')).toHaveLength(1);
+  });
+
+  it('is added beside the one that was added before it', async () => {
+    await renderCompletedLocationForm();
+    await pressButton('Save');
+    await pressButton('Add location');
+    await enterText('Name', 'Temple Quay');
+    await enterText('City', 'Bristol');
+
+    await pressButton('Save');
+
+    expect(screen.getAllByText('Bristol')).toHaveLength(2);
+  });
+
+  it('takes a pasted name on one line', async () => {
+    const { api } = await renderCompletedLocationForm();
+    await enterText('Name', 'Harbour\tPoint\n');
+
+    await pressButton('Save');
+
+    expect(api.state.locations.at(-1)?.name).toBe('Harbour Point');
   });
 
   it('needs a city', async () => {
@@ -115,6 +156,17 @@ describe('a floor', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Upload the floor plan' })).toBeOnTheScreen();
+  });
+
+  it('is added once if Retry follows a lost response', async () => {
+    const { api } = await renderLocations();
+    await pressButton('Add floor to Canal Works');
+    await enterText('Floor name', 'Attic');
+    await saveWithLostResponse(api);
+
+    await pressButton('Retry');
+
+    expect(api.state.locations[1]?.floors).toMatchObject([{ name: 'Floor 1' }, { name: 'Attic' }]);
   });
 
   it('moves up the list', async () => {
