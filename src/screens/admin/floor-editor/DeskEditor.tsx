@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FloorPlan } from '../../../components/floor-plan/FloorPlan';
 import type { PlanPin } from '../../../components/floor-plan/floor-plan-types';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -42,15 +42,6 @@ export function DeskEditor({ floor, savedDesks }: DeskEditorProps): ReactElement
     setIsTrayOpen(true);
   }
 
-  function handlePinPress(deskId: string): void {
-    if (Keyboard.isVisible()) {
-      // The label field saves when it blurs. Selecting another desk would unmount it first.
-      Keyboard.dismiss();
-    } else {
-      selectDesk(deskId);
-    }
-  }
-
   function handlePlanPress(point: Point): void {
     if (isAddingRows) {
       row.setEndpoint(point);
@@ -79,7 +70,7 @@ export function DeskEditor({ floor, savedDesks }: DeskEditorProps): ReactElement
         selectedPinIds={selectedDeskId ? [selectedDeskId] : []}
         focusedPinId={selectedDeskId}
         bottomInset={selectedDeskId ? DESK_TRAY_OVERLAP : 0}
-        onPressPin={isAddingRows ? undefined : handlePinPress}
+        onPressPin={isAddingRows ? undefined : selectDesk}
         onPressPlan={handlePlanPress}
         onMovePin={isOnline ? handlePinMove : undefined}
         style={styles.plan}

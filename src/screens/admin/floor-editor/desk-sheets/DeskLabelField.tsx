@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { FormTextField } from '../../../../components/inputs/FormTextField';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { EditorDesk } from '../../../../utils/desk-edits';
@@ -14,13 +14,19 @@ interface DeskLabelFieldProps {
 export function DeskLabelField({ desk, editor }: DeskLabelFieldProps): ReactElement {
   const isOnline = useIsOnline();
   const otherDesks = editor.desks.filter(({ id }) => id !== desk.id);
-  const { control, handleSubmit } = useDeskLabelForm(desk.label, otherDesks);
+  const { control, formState, handleSubmit, reset } = useDeskLabelForm(desk.label, otherDesks);
+  const { isDirty } = formState;
 
-  const saveLabel = handleSubmit(({ label }) => {
-    if (label !== desk.label) {
-      editor.updateDesk(desk.id, { label });
+  const saveLabel = handleSubmit(values => {
+    if (isDirty) {
+      reset(values);
+      editor.updateDesk(desk.id, values);
     }
   });
+
+  // A focused input gets no blur event when it unmounts, such as when the editor is left.
+  const saveOnUnmount = useEffectEvent(() => void saveLabel());
+  useEffect(() => () => saveOnUnmount(), []);
 
   return (
     <FormTextField

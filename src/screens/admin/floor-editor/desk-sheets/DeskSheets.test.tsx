@@ -67,6 +67,15 @@ describe('the tray', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  it('saves a label that is still being typed when the editor is left', async () => {
+    const { api } = await renderSelectedDesk();
+    await enterText('Desk label', 'Window 1');
+
+    await pressButton('Back');
+
+    expect(findSavedDesk(api, 'Window 1')).toMatchObject(FIRST_DESK_POINT);
+  });
+
   it('restores the label after a failed save', async () => {
     const { api } = await renderSelectedDesk();
     Object.assign(api.switches, { failure: 'server', delayMs: 100 });
