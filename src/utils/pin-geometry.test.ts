@@ -31,6 +31,20 @@ it.each([
   },
 );
 
+it('leaves room for a label and a gap between pins 45 apart', () => {
+  expect(getPinDiameter(3, 15)).toBeCloseTo(26.4);
+});
+
+it.each([3, 4.8, 7, 26])('never shrinks pins %d apart while zooming in', spacing => {
+  const scales = Array.from({ length: 41 }, (_, index) => 1 + index / 10);
+
+  const shrinkingScales = scales.filter(
+    scale => getPinDiameter(scale, spacing) < getPinDiameter(scale - 0.1, spacing),
+  );
+
+  expect(shrinkingScales).toEqual([]);
+});
+
 it('accepts a tap at 5× however dense the pins are', () => {
   expect(isTooDenseToTap(5, 1)).toBe(false);
 });

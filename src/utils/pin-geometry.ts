@@ -1,12 +1,10 @@
 import { clamp } from 'react-native-reanimated';
+import { getMaxDiameterAboveLabel } from './label-geometry';
 import { MAX_SCALE, MIN_SCALE, type Point, type Size } from './plan-geometry';
 
 // Worklets are not hoisted, so each function is defined before its callers.
 
 export const MAX_PIN_DIAMETER = 30;
-export const LABEL_HEIGHT = 12;
-/** The distance between pins from which their labels fit. */
-export const MIN_LABEL_SPACING = 31;
 
 const MIN_PIN_DIAMETER = 4;
 const BASE_PIN_DIAMETER = 22;
@@ -65,7 +63,7 @@ export function getPinDiameter(scale: number, pinSpacing: number): number {
   'worklet';
   const spacing = pinSpacing * scale;
   const grownDiameter = BASE_PIN_DIAMETER + (scale - MIN_SCALE) * DIAMETER_GROWTH_PER_SCALE;
-  const diameterAboveLabel = Math.max(BASE_PIN_DIAMETER, spacing - LABEL_HEIGHT);
+  const diameterAboveLabel = getMaxDiameterAboveLabel(scale, pinSpacing);
   return clamp(
     Math.min(grownDiameter, diameterAboveLabel, spacing * MAX_DIAMETER_TO_SPACING_RATIO),
     MIN_PIN_DIAMETER,

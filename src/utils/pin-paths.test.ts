@@ -1,4 +1,4 @@
-import { buildDiscShape, buildGlyphShape, buildPinsPath } from './pin-paths';
+import { buildDiscShape, buildGlyphShape, buildPinShape, buildPinsPath } from './pin-paths';
 
 const SIZE = { width: 100, height: 100 };
 
@@ -8,6 +8,12 @@ it('builds a disc from two half circles', () => {
 
 it('builds a glyph relative to the centre of its pin', () => {
   expect(buildGlyphShape('plus', 10)).toBe('m-4 0l8 0m-4 -4l0 8');
+});
+
+it('returns to the centre between the disc and the glyph', () => {
+  expect(buildPinShape(5, 'plus')).toBe(
+    'm-5 0a5 5 0 0 1 10 0a5 5 0 0 1 -10 0m5 0m-2 0l4 0m-2 -2l0 4',
+  );
 });
 
 it('repeats the shape only at the points in view', () => {

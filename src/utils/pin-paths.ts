@@ -11,10 +11,11 @@ import {
 
 type Polyline = [x: number, y: number][];
 
+// Each polyline runs clockwise, as the disc does. Otherwise it would cut a hole in the disc's fill.
 // prettier-ignore
 const UNIT_POLYLINES = {
-  bolt: [[[0.1, -0.52], [-0.36, 0.1], [0, 0.1], [-0.1, 0.52], [0.36, -0.1], [0, -0.1], [0.1, -0.52]]],
-  check: [[[-0.4, 0.02], [-0.12, 0.3], [0.42, -0.26]]],
+  bolt: [[[0.1, -0.52], [0, -0.1], [0.36, -0.1], [-0.1, 0.52], [0, 0.1], [-0.36, 0.1], [0.1, -0.52]]],
+  check: [[[0.42, -0.26], [-0.12, 0.3], [-0.4, 0.02]]],
   hatch: [
     [[-0.9, 0.02], [0.02, -0.9]], [[-0.77, 0.47], [0.47, -0.77]],
     [[-0.47, 0.77], [0.77, -0.47]], [[-0.02, 0.9], [0.9, -0.02]],
@@ -32,7 +33,7 @@ const UNIT_POLYLINES = {
 
 export type PinGlyph = keyof typeof UNIT_POLYLINES | 'person';
 
-export const EMPTY_PATH = 'M0 0';
+const EMPTY_PATH = 'M0 0';
 const CULLING_MARGIN = 16;
 
 function roundCoordinate(value: number): number {
@@ -81,6 +82,13 @@ export function buildGlyphShape(glyph: PinGlyph, radius: number): string {
     });
   }
   return shape;
+}
+
+export function buildPinShape(radius: number, glyph?: PinGlyph): string {
+  'worklet';
+  const disc = buildDiscShape(radius);
+  // The disc ends at its left edge, and a glyph starts at the centre.
+  return glyph ? disc + buildCommand('m', radius, 0) + buildGlyphShape(glyph, radius) : disc;
 }
 
 /** Builds one path that repeats `shape` at each of the visible `points`. */

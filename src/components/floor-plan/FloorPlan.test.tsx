@@ -79,6 +79,14 @@ it('shows labels only once they fit', async () => {
   expect(screen.getByText('A-01')).toBeOnTheScreen();
 });
 
+it('labels pins at 5× that are as dense as 500 desks on a small phone', async () => {
+  await renderPlan({ pins: buildPins(0.012) });
+
+  await pinchPlan(5);
+
+  expect(screen.getByText('A-01')).toBeOnTheScreen();
+});
+
 it('zooms in on a double tap', async () => {
   await renderPlan();
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { lightColors } from '../../themes/colors';
 import { spacing } from '../../themes/dimensions';
 import { fontFamilies } from '../../themes/typography';
-import { LABEL_HEIGHT } from '../../utils/pin-geometry';
+import { LABEL_LINE_HEIGHT_RATIO, MAX_LABEL_FONT_SIZE } from '../../utils/label-geometry';
 import type { Point } from '../../utils/plan-geometry';
 
 interface PinLabelProps {
@@ -11,6 +11,7 @@ interface PinLabelProps {
   pinPosition: Point;
   pinDiameter: number;
   maxWidth: number;
+  fontSize?: number;
 }
 
 export function PinLabel({
@@ -18,13 +19,19 @@ export function PinLabel({
   pinPosition,
   pinDiameter,
   maxWidth,
+  fontSize = MAX_LABEL_FONT_SIZE,
 }: PinLabelProps): ReactElement {
   const left = pinPosition.x - maxWidth / 2;
   const top = pinPosition.y + pinDiameter / 2;
 
   return (
     <View style={[styles.container, { left, top, width: maxWidth }]}>
-      <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={[styles.label, { fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT_RATIO }]}
+      >
         {label}
       </Text>
     </View>
@@ -39,7 +46,5 @@ const styles = StyleSheet.create({
     backgroundColor: 'rgba(255, 255, 255, 0.85)',
     color: lightColors.text,
     fontFamily: fontFamilies.semiBold,
-    fontSize: 10,
-    lineHeight: LABEL_HEIGHT,
   },
 });

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getPinDiameter, MIN_LABEL_SPACING } from '../../utils/pin-geometry';
+import { getLabelFontSize, getLabelThreshold } from '../../utils/label-geometry';
+import { getPinDiameter } from '../../utils/pin-geometry';
 import { convertToViewport, isWithinBounds, type PlanTransform } from '../../utils/plan-geometry';
 import { PinLabel } from './PinLabel';
 import type { PlanPin, PlanProjection } from './floor-plan-types';
@@ -25,7 +26,7 @@ export const PinLabels = memo(function PinLabels({
   const spacing = pinSpacing * settledScale;
   const isVisible = (pin: PlanPin): boolean =>
     isWithinBounds(convertToViewport(pin, settledTransform, plan), viewport, OVERSCAN);
-  const labeledPins = spacing >= MIN_LABEL_SPACING ? pins.filter(isVisible) : [];
+  const labeledPins = spacing >= getLabelThreshold(pinSpacing) ? pins.filter(isVisible) : [];
 
   const panStyle = useAnimatedStyle(() => {
     const { x, y, scale } = transform.get();
@@ -44,6 +45,7 @@ export const PinLabels = memo(function PinLabels({
           pinPosition={convertToViewport(pin, { scale: settledScale, x: 0, y: 0 }, plan)}
           pinDiameter={getPinDiameter(settledScale, pinSpacing)}
           maxWidth={spacing}
+          fontSize={getLabelFontSize(spacing)}
         />
       ))}
     </Animated.View>
