@@ -73,8 +73,7 @@ export interface DateTimePickerProps {
 export interface SharedFile {
   fileName: string;
   mimeType: string;
-  /** Bytes, or base64 text. */
-  content: ArrayBuffer | string;
+  content: ArrayBuffer;
 }
 
 export interface Haptics {

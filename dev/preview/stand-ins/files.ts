@@ -24,9 +24,6 @@ export const filePicker: FilePicker = {
 };
 
 export async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
-  const href =
-    typeof content === 'string'
-      ? `data:${mimeType};base64,${content}`
-      : URL.createObjectURL(new Blob([content], { type: mimeType }));
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }

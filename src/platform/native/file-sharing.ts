@@ -8,11 +8,7 @@ const RESERVED_PATH_CHARACTERS = /[/\\:*?"<>|#%]/g;
 export async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
   // On Android, react-native-share's FileProvider exposes the internal cache directory.
   const file = new File(Paths.cache, fileName.replace(RESERVED_PATH_CHARACTERS, '-'));
-  if (typeof content === 'string') {
-    file.write(content, { encoding: 'base64' });
-  } else {
-    file.write(new Uint8Array(content));
-  }
+  file.write(new Uint8Array(content));
 
   await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
 }
