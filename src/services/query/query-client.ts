@@ -1,7 +1,12 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { checkReachability, checkReachabilityAfterRequest } from '../connectivity/reachability';
 import { TransportError } from '../http/http-errors';
 import { showRetryToast } from '../toast/retry-toast';
+
+/** After the phone's clock is set back, data would count as fresh until the clock caught up. */
+function getRefetchPolicy({ state }: Pick<Query, 'state'>): true | 'always' {
+  return state.dataUpdatedAt > Date.now() ? 'always' : true;
+}
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -10,7 +15,12 @@ export function createQueryClient(): QueryClient {
       onSettled: (_data, error) => checkReachabilityAfterRequest(error),
     }),
     defaultOptions: {
-      queries: { retry: false },
+      queries: {
+        retry: false,
+        refetchOnMount: getRefetchPolicy,
+        refetchOnReconnect: getRefetchPolicy,
+        refetchOnWindowFocus: getRefetchPolicy,
+      },
       // A paused mutation would run on reconnection, when the user no longer expects it.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
