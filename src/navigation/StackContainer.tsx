@@ -1,7 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SheetHost } from '../components/sheets/SheetHost';
 import { darkColors, lightColors } from '../themes/colors';
 import { useThemeName } from '../themes/theme';
 import { navigationRef } from './navigation-ref';
@@ -28,14 +27,7 @@ export function StackContainer({ children }: StackContainerProps): ReactElement 
       theme={NAVIGATION_THEMES[themeName]}
       documentTitle={{ enabled: false }}
     >
-      {/* A modal sheet hides its siblings from VoiceOver. This view keeps toasts out of them. */}
-      <View collapsable={false} style={styles.container}>
-        <PortalProvider>{children}</PortalProvider>
-      </View>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -14,7 +14,7 @@ export function OfflineBanner(): ReactElement {
   return (
     <View style={styles.banner}>
       <WifiOff size={sizes.iconSmall} color={colors.warning} />
-      <Typography aria-live="polite" variant="label" color="warning" style={styles.label}>
+      <Typography variant="label" color="warning" style={styles.label}>
         {t('common.offlineBanner')}
       </Typography>
     </View>

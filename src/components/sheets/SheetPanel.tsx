@@ -2,10 +2,10 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
-import { radius } from '../../themes/dimensions';
-import { createThemedStyles } from '../../themes/theme';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetBackground } from './SheetBackground';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { SheetHandle } from './SheetHandle';
 
 export const SHEET_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -26,10 +26,9 @@ const RetainedContent = memo<SheetContentProps & { isOpen: boolean }>(
 export function SheetPanel({
   isOpen,
   onClose,
-  isModal = true,
+  isModal,
   ...contentProps
 }: SheetPanelProps): ReactElement {
-  const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
@@ -54,8 +53,8 @@ export function SheetPanel({
         enablePanDownToClose
         enableContentPanningGesture={false}
         backdropComponent={isModal ? SheetBackdrop : undefined}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetView onAccessibilityEscape={onClose}>
@@ -66,14 +65,7 @@ export function SheetPanel({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   open: { pointerEvents: 'box-none' },
   closing: { pointerEvents: 'none' },
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)',
-  },
-  handle: { width: 36, backgroundColor: colors.border },
-}));
+});

@@ -1,5 +1,5 @@
-import { focusManager, type QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { persistStore, type Persistor } from 'redux-persist';
 import { t } from '../../i18n/i18n';
 import type { Platform, Unsubscribe } from '../../platform/platform';
@@ -45,15 +45,24 @@ export function createRuntime(platform: Platform): Runtime {
   };
 }
 
+/** Each mounted screen has its own offline banner, so the banner cannot make the announcement. */
+function announceOfflineState(isOnline: boolean): void {
+  if (!isOnline) {
+    AccessibilityInfo.announceForAccessibility(t('common.offlineBanner'));
+  }
+}
+
 /** Tells React Query when the app is in the foreground and when it is online. */
 export function monitorDeviceState(platform: Platform): Unsubscribe {
   const stopReachabilityMonitor = monitorReachability(platform.connectivity);
+  const stopOfflineAnnouncements = onlineManager.subscribe(announceOfflineState);
   const subscription = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   );
 
   return () => {
     stopReachabilityMonitor();
+    stopOfflineAnnouncements();
     subscription.remove();
   };
 }

@@ -1,0 +1,21 @@
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius } from '../../themes/dimensions';
+import { createThemedStyles } from '../../themes/theme';
+
+/** Replaces the library's background, which screen readers announce as an adjustable control. */
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+
+  return <View style={[style, styles.background]} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)',
+  },
+}));
