@@ -63,6 +63,28 @@ def test_both_users_are_emailed(employee_client, colleague, booking, run_jobs, s
     ]
 
 
+def test_concurrent_repeats_succeed_with_one_pair_of_emails(
+    employee_client, colleague, booking, run_jobs, smtp_sink
+):
+    responses = run_concurrently(
+        *[lambda: post_transfer(employee_client, booking.id, colleague)] * 3
+    )
+    run_jobs()
+
+    assert [response.status_code for response in responses] == [204, 204, 204]
+    assert len(smtp_sink.messages) == 2
+
+
+def test_transferred_booking_cannot_go_to_a_second_colleague(
+    employee_client, colleague, booking, create_user
+):
+    post_transfer(employee_client, booking.id, colleague)
+
+    response = post_transfer(employee_client, booking.id, create_user(visible_to_colleagues=True))
+
+    assert get_error(response) == (404, "notFound")
+
+
 def test_colleague_cannot_receive_two_desks_of_one_group(employee_client, colleague, create_desk):
     post_bookings(employee_client, desks=[create_desk(), create_desk()])
     first, second = list_own_bookings(employee_client)

@@ -80,7 +80,7 @@ async def transfer_booking(
     settings: CurrentSettings,
     now: Now,
 ) -> None:
-    """Transfer a booking to a colleague who has opted in. It is then a 404 for the caller."""
+    """Transfer a booking to a colleague who has opted in. A repeat succeeds."""
     await transfer.transfer_booking(
         session,
         booking_id=booking_id,

@@ -3,6 +3,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.bookings import errors, rules, slots
@@ -36,9 +37,15 @@ async def transfer_booking(
     settings: OrganizationSettings,
     now: datetime,
 ) -> None:
-    """Make a booking the colleague's own, in a new group so that their overlap rule applies."""
+    """Make a booking the colleague's own, in a new group so that their overlap rule applies.
+
+    A repeat succeeds and sends no second email.
+    """
     await lock_users(session, condition=User.id.in_([user.id, colleague_id]))
     colleague = await get_visible_colleague(session, user_id=user.id, colleague_id=colleague_id)
+    owner_id = await session.scalar(select(Booking.user_id).where(Booking.id == booking_id))
+    if owner_id == colleague_id:
+        return
     current_slot = await slots.load_own_slot(session, booking_id=booking_id, user_id=user.id)
     slot = replace(current_slot, user_id=colleague_id, group_id=uuid4())
     state = await slots.lock_slot(session, slot=slot)
