@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from pindesk.models import Booking, BookingStatus, EmailLog, User, UserRole, UserStatus
 from tests.auth.api import post_registration
-from tests.bookings.api import get_error
+from tests.bookings.api import get_error, post_booking
 from tests.concurrency import run_concurrently
 from tests.defaults import PASSWORD
 
@@ -30,6 +30,14 @@ def test_upcoming_bookings_are_cancelled(employee_client, employee, desk, create
     post_deletion(employee_client)
 
     assert database.get(Booking, booking.id).status == "cancelled"
+
+
+def test_checked_in_desk_is_released(employee_client, admin_client, employee, desk, create_booking):
+    create_booking(desk=desk, user=employee, status=BookingStatus.CHECKED_IN)
+
+    post_deletion(employee_client)
+
+    assert post_booking(admin_client, desk=desk)["status"] == 201
 
 
 def test_past_bookings_stay_without_their_user(

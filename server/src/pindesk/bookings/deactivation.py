@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.conditions import IS_ACTIVE, is_cancellable
+from pindesk.bookings.conditions import IS_ACTIVE, has_status, is_cancellable
 from pindesk.bookings.emails import BookingEmail, queue_booking_emails
 from pindesk.bookings.locks import is_desk_day_of, lock_bookings
 from pindesk.models import (
@@ -78,6 +78,19 @@ async def cancel_bookings(
         now=now,
     )
     return bookings
+
+
+async def release_bookings(
+    session: AsyncSession, *, condition: ColumnElement[bool], now: datetime
+) -> None:
+    """Complete the matching `checkedIn` rows now, keeping their times."""
+    bookings = await deactivate_bookings(
+        session,
+        condition=condition & has_status(BookingStatus.CHECKED_IN),
+        status=BookingStatus.COMPLETED,
+    )
+    for booking in bookings:
+        booking.released_at = now
 
 
 async def count_cancellable_bookings(

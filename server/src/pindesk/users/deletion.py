@@ -4,7 +4,9 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.auth.sign_in import confirm_password
-from pindesk.bookings.deactivation import cancel_bookings
+from pindesk.bookings.conditions import IS_ACTIVE
+from pindesk.bookings.deactivation import cancel_bookings, release_bookings
+from pindesk.bookings.locks import lock_bookings
 from pindesk.mail.outbox import queue_email
 from pindesk.models import Booking, CancellationReason, EmailType, OrganizationSettings, User
 from pindesk.users.last_admin import lock_user_unless_last_admin
@@ -22,9 +24,13 @@ async def delete_account(
     # Release the user's lock, so that it and the administrators' are taken in key order.
     await session.commit()
     await lock_user_unless_last_admin(session, user_id=user.id)
+    is_own = Booking.user_id == user.id
+    # One call keeps the locks in key order, which the two calls below would not.
+    await lock_bookings(session, condition=is_own & IS_ACTIVE)
+    await release_bookings(session, condition=is_own, now=now)
     await cancel_bookings(
         session,
-        condition=Booking.user_id == user.id,
+        condition=is_own,
         reason=CancellationReason.USER_DELETED,
         settings=settings,
         now=now,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.deactivation import deactivate_bookings
+from pindesk.bookings.deactivation import release_bookings
 from pindesk.bookings.errors import NotCheckedInError
 from pindesk.bookings.locks import lock_own_booking
 from pindesk.bookings.rules import validate_changeable
@@ -25,7 +25,4 @@ async def release_booking(
     validate_changeable(booking=booking, settings=settings, now=now)
     if booking.status != BookingStatus.CHECKED_IN:
         raise NotCheckedInError(f"booking_id={booking_id} has status={booking.status}")
-    booking.released_at = now
-    await deactivate_bookings(
-        session, condition=Booking.id == booking_id, status=BookingStatus.COMPLETED
-    )
+    await release_bookings(session, condition=Booking.id == booking_id, now=now)
