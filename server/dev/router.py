@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from http import HTTPStatus
 from ipaddress import ip_address
 from typing import Annotated
@@ -6,6 +7,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Request
 from fastapi.responses import HTMLResponse
 from pydantic import AwareDatetime
+from sqlalchemy import delete
 
 from dev.clock import SettableClock
 from dev.inbox import Message, collect_messages, render_inbox
@@ -14,6 +16,7 @@ from dev.sms_sender import RecordingSmsSender
 from dev.smtp_sink import SmtpSink
 from pindesk.dependencies import DatabaseSession
 from pindesk.errors import ForbiddenError
+from pindesk.models import RateLimitEvent
 from pindesk.schemas import Schema
 
 
@@ -63,13 +66,17 @@ async def list_messages(stand_ins: CurrentStandIns) -> list[Message]:
 async def set_clock(
     body: ClockSetting, stand_ins: CurrentStandIns, session: DatabaseSession
 ) -> ClockSetting:
+    new_time = body.now or datetime.now(UTC)
+    if new_time < stand_ins.clock.now():
+        # Uses recorded at later times would otherwise block their subjects until then.
+        await session.execute(delete(RateLimitEvent))
+    # Before the clock moves, or the no-show job could run first.
+    await check_in_sample_colleagues(session, now=new_time)
+    await session.commit()
     if body.now is None:
         stand_ins.clock.unfreeze()
-        return body
-    # Before the clock moves, or the no-show job could run first.
-    await check_in_sample_colleagues(session, now=body.now)
-    await session.commit()
-    stand_ins.clock.freeze(body.now)
+    else:
+        stand_ins.clock.freeze(body.now)
     return body
 
 

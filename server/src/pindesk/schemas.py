@@ -5,7 +5,7 @@ import unicodedata
 from datetime import time
 from typing import Annotated
 
-from email_validator import EmailNotValidError, validate_email
+from email_validator import SPECIAL_USE_DOMAIN_NAMES, EmailNotValidError, validate_email
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -23,6 +23,10 @@ CONTROL_AND_LINE_BREAK_CATEGORIES = {"Cc", "Zl", "Zp"}
 MAX_EMAIL_LENGTH = 254
 MAX_NAME_LENGTH = 100
 MAX_NOTE_LENGTH = 200
+
+# The validator rejects these by default, but intranet and staging mail servers deliver to them.
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
+SPECIAL_USE_DOMAIN_NAMES.remove("test")
 
 
 class Schema(BaseModel):

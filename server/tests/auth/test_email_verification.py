@@ -1,11 +1,13 @@
 from datetime import timedelta
 from hashlib import sha256
 
+import pytest
 from sqlalchemy import select
 
-from pindesk.models import LinkToken
+from pindesk.models import LinkToken, UserStatus
 from tests.auth.api import post_email_token, post_registration
 from tests.bookings.api import get_error
+from tests.concurrency import run_concurrently
 from tests.defaults import PASSWORD
 
 
@@ -113,3 +115,16 @@ def test_verified_email_cannot_be_replaced(pending_client, verification_token):
     post_email_token(pending_client, verification_token)
 
     assert get_error(put_email(pending_client)) == (409, "alreadyVerified")
+
+
+@pytest.mark.parametrize("repetition", range(5))
+def test_users_taking_each_others_email_do_not_deadlock(create_user, create_client, repetition):
+    first, second = [create_user(status=UserStatus.PENDING) for _ in range(2)]
+    first_client, second_client = create_client(first), create_client(second)
+
+    responses = run_concurrently(
+        lambda: first_client.put("/auth/email", json={"email": second.email}),
+        lambda: second_client.put("/auth/email", json={"email": first.email}),
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 401]

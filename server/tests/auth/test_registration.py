@@ -113,6 +113,21 @@ def test_email_in_any_case_is_one_account(client, read_link_token):
     assert post_sign_in(client, email="ann@example.com", password=NEW_PASSWORD).status_code == 200
 
 
+@pytest.mark.parametrize("domain", ["corp.local", "corp.test"])
+def test_private_network_domain_can_register(client, update_settings, domain):
+    update_settings(allowed_domains=[domain])
+
+    assert post_registration(client, email=f"ann@{domain}").status_code == 201
+
+
+def test_accented_password_matches_in_either_unicode_form(client):
+    post_registration(client, password="cafe\u0301-au-lait-1")
+
+    response = post_sign_in(client, email="ann@example.com", password="caf\u00e9-au-lait-1")
+
+    assert response.status_code == 200
+
+
 def test_sign_in_resumes_a_pending_registration(client, pending_client, sms_sender):
     post_code(pending_client, get_last_code(sms_sender))
 

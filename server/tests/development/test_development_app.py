@@ -4,6 +4,7 @@ from fastapi.testclient import TestClient
 from dev.app import create_development_app
 from pindesk.app import create_api
 from pindesk.models import Booking
+from tests.auth.api import post_reset_request
 from tests.bookings.api import post_booking
 from tests.defaults import TOMORROW
 
@@ -14,16 +15,23 @@ def app(start_app, config, smtp_sink):
 
 
 @pytest.fixture
-def loopback_client(app, portal):
-    client = TestClient(app, client=("127.0.0.1", 50000))
-    client.portal = portal
-    return client
+def loopback_client(create_client):
+    return create_client(ip_address="127.0.0.1")
 
 
 def test_clock_route_freezes_the_server_time(loopback_client, employee_client):
     loopback_client.put("/dev/clock", json={"now": "2027-03-02T10:00:00+01:00"})
 
     assert employee_client.get("/settings").json()["serverTime"] == "2027-03-02T09:00:00Z"
+
+
+def test_moving_the_clock_back_clears_the_rate_limits(loopback_client):
+    loopback_client.put("/dev/clock", json={"now": "2027-03-22T06:00:00Z"})
+    post_reset_request(loopback_client)
+
+    loopback_client.put("/dev/clock", json={"now": "2027-03-01T06:00:00Z"})
+
+    assert post_reset_request(loopback_client).status_code == 204
 
 
 def test_jobs_route_delivers_email_to_the_message_list(loopback_client, employee_client, desk):
@@ -50,8 +58,8 @@ def test_only_sample_colleagues_are_checked_in_when_the_clock_moves(
     assert [database.get(Booking, item.id).status for item in bookings] == ["checkedIn", "noShow"]
 
 
-def test_other_clients_are_forbidden(app):
-    remote_client = TestClient(app, client=("192.0.2.1", 50000))
+def test_other_clients_are_forbidden(create_client):
+    remote_client = create_client(ip_address="192.0.2.1")
 
     assert remote_client.get("/dev/messages").status_code == 403
 

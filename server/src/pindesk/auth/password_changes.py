@@ -13,6 +13,7 @@ from pindesk.auth.links import (
 )
 from pindesk.auth.passwords import hash_password
 from pindesk.auth.rate_limits import (
+    MAX_USES_PER_IP_ADDRESS,
     clear_rate_limit,
     consume_rate_limits,
     create_hourly_limit,
@@ -24,12 +25,19 @@ from pindesk.mail.outbox import queue_email
 from pindesk.models import EmailType, LinkPurpose, User, UserStatus
 
 PURPOSE = LinkPurpose.PASSWORD_RESET
-RESET_LIMITS = (create_resend_limit("resetResend"), create_hourly_limit("resetPerAddress"))
+RESET_LIMIT_PER_IP_ADDRESS = create_hourly_limit("resetPerIpAddress", MAX_USES_PER_IP_ADDRESS)
 
 
-async def request_password_reset(session: AsyncSession, *, email: str, now: datetime) -> None:
-    # Unknown addresses are limited too, so that a 429 does not reveal an account.
-    await consume_rate_limits(session, limits=dict.fromkeys(RESET_LIMITS, email), now=now)
+async def request_password_reset(
+    session: AsyncSession, *, email: str, ip_address: str, now: datetime
+) -> None:
+    limits = {
+        create_resend_limit("resetResend"): email,
+        create_hourly_limit("resetPerAddress"): email,
+        RESET_LIMIT_PER_IP_ADDRESS: ip_address,
+    }
+    # An unknown email is limited too, so that a 429 does not reveal an account.
+    await consume_rate_limits(session, limits=limits, now=now)
     user = await session.scalar(select(User).where(User.email == email))
     if user is None or not user.email_verified or user.status == UserStatus.DISABLED:
         return

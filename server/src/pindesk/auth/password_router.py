@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Depends
 
 from pindesk.auth import password_changes
+from pindesk.auth.client_address import ClientIpAddress
 from pindesk.auth.dependencies import CurrentAuthentication, require_active_user
 from pindesk.auth.schemas import EmailRequest, PasswordResetRequest, PasswordUpdateRequest
 from pindesk.dependencies import DatabaseSession, Now
@@ -11,8 +12,12 @@ router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/forgot", status_code=HTTPStatus.NO_CONTENT)
-async def request_password_reset(body: EmailRequest, session: DatabaseSession, now: Now) -> None:
-    await password_changes.request_password_reset(session, email=body.email, now=now)
+async def request_password_reset(
+    body: EmailRequest, ip_address: ClientIpAddress, session: DatabaseSession, now: Now
+) -> None:
+    await password_changes.request_password_reset(
+        session, email=body.email, ip_address=ip_address, now=now
+    )
 
 
 @router.post("/auth/reset", status_code=HTTPStatus.NO_CONTENT)

@@ -1,6 +1,7 @@
 """Argon2id hashing, off the event loop."""
 
 import asyncio
+import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 
 from argon2 import PasswordHasher
@@ -14,8 +15,14 @@ password_hasher = PasswordHasher(time_cost=2, memory_cost=MEMORY_COST_KIB, paral
 _executor = ThreadPoolExecutor(MAX_CONCURRENT_HASHES, thread_name_prefix="argon2")
 
 
+def normalize_password(password: str) -> str:
+    """Keyboards encode an accented letter as either one or two code points."""
+    return unicodedata.normalize("NFC", password)
+
+
 async def hash_password(password: str) -> str:
-    return await asyncio.wrap_future(_executor.submit(password_hasher.hash, password))
+    future = _executor.submit(password_hasher.hash, normalize_password(password))
+    return await asyncio.wrap_future(future)
 
 
 async def verify_password(*, password: str, password_hash: str | None) -> bool:
@@ -23,8 +30,8 @@ async def verify_password(*, password: str, password_hash: str | None) -> bool:
         # Equal work keeps the response time from revealing whether the account exists.
         await hash_password(password)
         return False
-    verification = _executor.submit(password_hasher.verify, password_hash, password)
+    future = _executor.submit(password_hasher.verify, password_hash, normalize_password(password))
     try:
-        return await asyncio.wrap_future(verification)
+        return await asyncio.wrap_future(future)
     except VerifyMismatchError:
         return False

@@ -15,6 +15,8 @@ from pindesk.models import RateLimitEvent
 
 RESEND_INTERVAL = timedelta(seconds=60)
 MAX_MESSAGES_PER_HOUR = 5
+# High, because a whole office can share one IP address.
+MAX_USES_PER_IP_ADDRESS = 500
 
 
 @dataclass(frozen=True)
@@ -24,7 +26,7 @@ class RateLimit:
     window: timedelta
 
     def hash_key(self, subject: str) -> str:
-        """Subjects are email addresses and mobile numbers, so only a hash is stored."""
+        """Subjects such as email addresses are personal data, so only a hash is stored."""
         return hash_token(f"{self.name}:{subject}")
 
 
@@ -53,6 +55,17 @@ async def get_retry_after_seconds(
     return math.ceil((blocked_until - now).total_seconds()) if blocked_until else 0
 
 
+async def validate_rate_limit(
+    session: AsyncSession, *, limit: RateLimit, subject: str, now: datetime
+) -> None:
+    retry_after = await get_retry_after_seconds(session, limit=limit, subject=subject, now=now)
+    if retry_after:
+        raise RateLimitedError(
+            f"limit={limit.name} allows {limit.max_count} per {limit.window}",
+            retry_after_seconds=retry_after,
+        )
+
+
 async def consume_rate_limit(
     session: AsyncSession, *, limit: RateLimit, subject: str, now: datetime
 ) -> UUID:
@@ -63,12 +76,7 @@ async def consume_rate_limit(
     key_hash = limit.hash_key(subject)
     # Without the lock, concurrent requests would all see the same count.
     await lock_key(session, key=key_hash)
-    retry_after = await get_retry_after_seconds(session, limit=limit, subject=subject, now=now)
-    if retry_after:
-        raise RateLimitedError(
-            f"limit={limit.name} allows {limit.max_count} per {limit.window}",
-            retry_after_seconds=retry_after,
-        )
+    await validate_rate_limit(session, limit=limit, subject=subject, now=now)
     event = RateLimitEvent(id=uuid4(), key_hash=key_hash, expires_at=now + limit.window)
     session.add(event)
     return event.id

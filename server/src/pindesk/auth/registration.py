@@ -1,5 +1,6 @@
 from contextlib import suppress
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,7 +13,7 @@ from pindesk.auth.errors import (
     SmsNotSentError,
 )
 from pindesk.auth.links import delete_unused_link_tokens
-from pindesk.auth.locks import lock_key
+from pindesk.auth.locks import lock_key, lock_user
 from pindesk.auth.otp_delivery import send_otp
 from pindesk.auth.passwords import hash_password
 from pindesk.auth.schemas import RegistrationRequest
@@ -85,8 +86,13 @@ async def replace_pending_mobile(
 
 
 async def replace_pending_email(
-    session: AsyncSession, *, user: User, email: str, now: datetime
-) -> None:
+    session: AsyncSession, *, user_id: UUID, email: str, now: datetime
+) -> User:
+    # As in a registration, the email's lock comes first. Both users follow, in key order.
+    await lock_key(session, key=email)
+    is_affected = (User.id == user_id) | (User.email == email)
+    await session.execute(select(User.id).where(is_affected).order_by(User.id).with_for_update())
+    user = await lock_user(session, user_id=user_id)
     if user.email_verified:
         raise AlreadyVerifiedError(f"the email of user_id={user.id} is verified")
     if email != user.email:
@@ -95,3 +101,4 @@ async def replace_pending_email(
         await delete_unused_link_tokens(session, user_id=user.id)
         user.email = email
     await queue_verification_email(session, user=user, now=now)
+    return user

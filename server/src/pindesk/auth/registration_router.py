@@ -99,7 +99,9 @@ async def resend_verification_email(
 
 @router.put("/auth/email")
 async def replace_pending_email(
-    body: EmailRequest, user: LockedSessionUser, session: DatabaseSession, now: Now
+    body: EmailRequest, user: SessionUser, session: DatabaseSession, now: Now
 ) -> User:
-    await registration.replace_pending_email(session, user=user, email=body.email, now=now)
-    return User.model_validate(user)
+    updated_user = await registration.replace_pending_email(
+        session, user_id=user.id, email=body.email, now=now
+    )
+    return User.model_validate(updated_user)

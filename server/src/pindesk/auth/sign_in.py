@@ -5,10 +5,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.auth.errors import AccountDisabledError, InvalidCredentialsError, WrongPasswordError
 from pindesk.auth.passwords import verify_password
-from pindesk.auth.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
+from pindesk.auth.rate_limits import (
+    MAX_USES_PER_IP_ADDRESS,
+    RateLimit,
+    consume_rate_limit,
+    refund_rate_limit,
+    validate_rate_limit,
+)
 from pindesk.models import User, UserStatus
 
 FAILED_PASSWORD_LIMIT = RateLimit("failedPassword", max_count=10, window=timedelta(minutes=15))
+FAILED_SIGN_IN_LIMIT_PER_IP_ADDRESS = RateLimit(
+    "failedSignInPerIpAddress",
+    max_count=MAX_USES_PER_IP_ADDRESS,
+    window=FAILED_PASSWORD_LIMIT.window,
+)
 
 
 async def find_user_by_credentials(
@@ -39,10 +50,15 @@ async def find_user_by_credentials(
 
 
 async def authenticate_credentials(
-    session: AsyncSession, *, email: str, password: str, now: datetime
+    session: AsyncSession, *, email: str, password: str, ip_address: str, now: datetime
 ) -> User:
+    limit = FAILED_SIGN_IN_LIMIT_PER_IP_ADDRESS
+    await validate_rate_limit(session, limit=limit, subject=ip_address, now=now)
     user = await find_user_by_credentials(session, email=email, password=password, now=now)
     if user is None:
+        await consume_rate_limit(session, limit=limit, subject=ip_address, now=now)
+        # The error would otherwise roll the count back.
+        await session.commit()
         raise InvalidCredentialsError("email and password match no account")
     if user.status == UserStatus.DISABLED:
         raise AccountDisabledError(f"user_id={user.id} is disabled")
