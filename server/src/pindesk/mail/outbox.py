@@ -27,10 +27,9 @@ def queue_email(
 ) -> EmailLog:
     """Add an email to the outbox. It is sent only if the caller's transaction commits.
 
-    `template` names a directory of `mail/templates` with `subject.txt`, `body.txt` and
-    `body.html`. They receive `context`, the user's `name`, `public_url` and `secret`.
-    A link token goes in `secret`, never in `context`: such an email is sent first, and the
-    secret is erased afterwards.
+    `template` names a file of `mail/templates/emails`, which receives `context`, the user's `name`,
+    `public_url` and `secret`. A link token goes in `secret`, never in `context`: such an email is
+    sent first, and the secret is erased afterwards.
     """
     email_log = EmailLog(
         id=uuid4(),

@@ -6,7 +6,7 @@ from email.message import EmailMessage
 from email.policy import SMTP
 from importlib.resources import files
 
-from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from pindesk.config import Config
 from pindesk.mail.calendar import CalendarData, render_calendar_files
@@ -24,19 +24,31 @@ def format_date(iso_date: str) -> str:
     return f"{value:%a} {value.day} {value:%B}"
 
 
-environment = Environment(
-    loader=PackageLoader("pindesk.mail"),
-    autoescape=select_autoescape(),
-    undefined=StrictUndefined,
-    trim_blocks=True,
-    lstrip_blocks=True,
-)
-environment.filters["format_date"] = format_date
+def create_environment(*, autoescape: bool) -> Environment:
+    environment = Environment(
+        loader=PackageLoader("pindesk.mail"),
+        autoescape=autoescape,
+        undefined=StrictUndefined,
+        trim_blocks=True,
+        lstrip_blocks=True,
+    )
+    environment.filters["format_date"] = format_date
+    return environment
 
 
-def render_template(email_log: EmailLog, *, file_name: str, config: Config) -> str:
-    return environment.get_template(f"{email_log.template}/{file_name}").render(
+# An email's one template extends each of these layouts in turn.
+ENVIRONMENTS_BY_LAYOUT = {
+    "subject.txt": create_environment(autoescape=False),
+    "body.txt": create_environment(autoescape=False),
+    "body.html": create_environment(autoescape=True),
+}
+
+
+def render_template(email_log: EmailLog, *, layout: str, config: Config) -> str:
+    template = ENVIRONMENTS_BY_LAYOUT[layout].get_template(f"emails/{email_log.template}.jinja")
+    return template.render(
         email_log.context,
+        layout=layout,
         secret=email_log.secret,
         public_url=config.build_public_url(""),
         logo_content_id=LOGO_CONTENT_ID,
@@ -68,16 +80,14 @@ def build_message(email_log: EmailLog, *, config: Config) -> EmailMessage:
     message = EmailMessage(MESSAGE_POLICY)
     message["From"] = sender
     message["To"] = email_log.recipient
-    message["Subject"] = render_template(email_log, file_name="subject.txt", config=config).strip()
+    message["Subject"] = render_template(email_log, layout="subject.txt", config=config).strip()
     message["Date"] = email_log.created_at
     # A stable id lets the recipient's server drop the duplicate that a crash can cause.
     message["Message-ID"] = f"<{email_log.id}@{sender.domain}>"
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(render_template(email_log, file_name="body.txt", config=config))
+    message.set_content(render_template(email_log, layout="body.txt", config=config))
     message.make_alternative()
-    message.attach(
-        build_html_part(render_template(email_log, file_name="body.html", config=config))
-    )
+    message.attach(build_html_part(render_template(email_log, layout="body.html", config=config)))
     if email_log.calendar is not None:
         attach_calendar_files(message, email_log=email_log, organizer=sender.addr_spec)
     return message
