@@ -75,7 +75,7 @@ test('plan upload', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('locations-long-names');
 });
 
-test('floor editor', async ({ page, context, openApp, captureScreenshot }) => {
+test('floor editor', async ({ page, openApp, captureScreenshot }) => {
   await openApp(admin);
   await openAdminScreen(page, 'Floor 2');
   await page.getByText('Tap to add a desk').waitFor();
@@ -102,10 +102,6 @@ test('floor editor', async ({ page, context, openApp, captureScreenshot }) => {
   await choosePlanFile(page, 'lossy.webp');
   await expect(page.getByText('Check the desks')).toBeInViewport();
   await captureScreenshot('editor-plan-shape');
-  await tapButton(page, 'Check the desks');
-
-  await context.setOffline(true);
-  await captureScreenshot('editor-offline');
 });
 
 test('selected desk', async ({ page, openApp, employeeApi, captureScreenshot }) => {
@@ -161,9 +157,12 @@ test('deleted floor', async ({ page, openApp, adminApi, captureScreenshot }) => 
   await captureScreenshot('editor-deleted');
 });
 
-test('large floor', async ({ page, openApp, captureScreenshot }) => {
+test('large floor', async ({ page, context, openApp, captureScreenshot }) => {
   await openApp(admin);
   await openAdminScreen(page, 'Floor 1 500 desks');
   await page.getByText('Tap to add a desk').waitFor();
   await captureScreenshot('editor-large-floor');
+
+  await context.setOffline(true);
+  await captureScreenshot('editor-offline');
 });

@@ -61,7 +61,7 @@ function createFloorRoutes(state: FakeState): FakeRoute[] {
   /** Takes `floor` out of its location and returns the floors that remain. */
   function removeFloor(floor: Floor): Floor[] {
     const location = requireById(state.locations, floor.locationId);
-    location.floors = location.floors.filter(other => other !== floor);
+    location.floors = location.floors.filter(other => other.id !== floor.id);
     return location.floors;
   }
 

@@ -5,6 +5,7 @@ import { Typography } from '../../../components/typography/Typography';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../themes/dimensions';
+import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 import type { RowDraft } from './useRowDraft';
 
 interface EditorHintProps {
@@ -29,6 +30,7 @@ export function EditorHint({ row: { step, previewPins } }: EditorHintProps): Rea
       variant={isAddingRows ? 'labelStrong' : 'detail'}
       color={isAddingRows ? 'info' : 'textMuted'}
       align="center"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={styles.hint}
     >
       {hint}

@@ -5,8 +5,15 @@ import { Typography } from '../../../components/typography/Typography';
 import { radius, spacing } from '../../../themes/dimensions';
 import { pinStyles } from '../../../themes/pin-styles';
 import { createThemedStyles } from '../../../themes/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 import type { Schema } from '../../../types/api';
 import { getHeatVariant, HEAT_BANDS } from './rates';
+
+const FITTED_TEXT = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+};
 
 interface HeatLegendProps {
   desks: Schema<'DeskOccupancy'>[];
@@ -33,16 +40,10 @@ export function HeatLegend({ desks }: HeatLegendProps): ReactElement {
             style={styles.band}
           >
             <View style={[styles.swatch, { backgroundColor: pinStyles[variant].fill }]} />
-            <Typography variant="tab" numberOfLines={1} adjustsFontSizeToFit>
+            <Typography {...FITTED_TEXT} variant="tab">
               {range}
             </Typography>
-            <Typography
-              variant="tab"
-              color="textMuted"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.count}
-            >
+            <Typography {...FITTED_TEXT} variant="tab" color="textMuted" style={styles.count}>
               {deskCount}
             </Typography>
           </View>

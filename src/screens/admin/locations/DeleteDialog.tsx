@@ -35,13 +35,17 @@ export function DeleteDialog({
     onClose();
   }
 
+  function reportDeletion(): void {
+    closeDialog();
+    showToast('success', t('adminLocations.deleted', { name }));
+  }
+
   function confirmDeletion(): void {
     deletion.mutate(recordId, {
-      onSuccess: () => {
-        closeDialog();
-        showToast('success', t('adminLocations.deleted', { name }));
-      },
-      onRefusal: error => setRefusalMessage(getErrorMessage(error)),
+      onSuccess: reportDeletion,
+      // Retry after a lost response finds the record already deleted.
+      onRefusal: error =>
+        error.code === 'notFound' ? reportDeletion() : setRefusalMessage(getErrorMessage(error)),
     });
   }
 

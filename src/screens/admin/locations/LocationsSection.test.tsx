@@ -24,9 +24,9 @@ async function renderCompletedLocationForm() {
   return app;
 }
 
-async function saveWithLostResponse(api: FakeApi) {
+async function pressWithLostResponse(api: FakeApi, buttonName: string) {
   api.switches.failure = 'lostReply';
-  await pressButton('Save');
+  await pressButton(buttonName);
   api.switches.failure = 'none';
 }
 
@@ -80,7 +80,7 @@ describe('a location', () => {
 
   it.each(['Retry', 'Save'])('is added once if %s follows a lost response', async buttonName => {
     const { api } = await renderCompletedLocationForm();
-    await saveWithLostResponse(api);
+    await pressWithLostResponse(api, 'Save');
 
     await pressButton(buttonName);
 
@@ -145,6 +145,16 @@ describe('a location', () => {
     expect(screen.queryByText('Riverside House')).toBeNull();
     expect(screen.getByText('Riverside House deleted')).toBeOnTheScreen();
   });
+
+  it('is reported as deleted if Retry follows a lost response', async () => {
+    const { api } = await renderLocationMenu();
+    await pressButton('Delete location');
+    await pressWithLostResponse(api, 'Delete location');
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Riverside House deleted')).toBeOnTheScreen();
+  });
 });
 
 describe('a floor', () => {
@@ -162,7 +172,7 @@ describe('a floor', () => {
     const { api } = await renderLocations();
     await pressButton('Add floor to Canal Works');
     await enterText('Floor name', 'Attic');
-    await saveWithLostResponse(api);
+    await pressWithLostResponse(api, 'Save');
 
     await pressButton('Retry');
 

@@ -8,9 +8,11 @@ from itertools import groupby
 from textwrap import wrap
 
 import segno
+from PIL import Image
 from reportlab.lib.colors import dimgray, lightgrey
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
+from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
 
 from pindesk.locations.qr_labels.text import draw_centered_text, measure_text
@@ -30,7 +32,9 @@ TOKEN_GROUP_LENGTH = 4
 TITLE_FONT_SIZE = 18
 # Longer names would shrink the caption below a legible size.
 MAX_CAPTION_NAME_LENGTH = 26
-LOGO_PATH = str(files("pindesk.mail") / "templates" / "logo.png")
+LOGO_FILE = files("pindesk.mail") / "templates" / "logo.png"
+# ReportLab ignores the transparency of a palette image.
+LOGO = ImageReader(Image.open(BytesIO(LOGO_FILE.read_bytes())).convert("RGBA"))
 LOGO_SIZE = 7 * mm
 LOGO_GAP = 2.5 * mm
 
@@ -67,7 +71,7 @@ def draw_heading(canvas: Canvas, title: str) -> None:
     logo_advance = LOGO_SIZE + LOGO_GAP
     title_width = min(measure_text(title, font_size=TITLE_FONT_SIZE), TEXT_WIDTH - logo_advance)
     logo_x = -(logo_advance + title_width) / 2
-    canvas.drawImage(LOGO_PATH, logo_x, 24.5 * mm, LOGO_SIZE, LOGO_SIZE, mask="auto")
+    canvas.drawImage(LOGO, logo_x, 24.5 * mm, LOGO_SIZE, LOGO_SIZE, mask="auto")
     draw_centered_text(
         canvas,
         title,

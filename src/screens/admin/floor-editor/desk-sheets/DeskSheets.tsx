@@ -106,6 +106,6 @@ export function DeskSheets({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
 });

@@ -16,7 +16,7 @@ export function FirstPlanPrompt({ floorId }: FirstPlanPromptProps): ReactElement
   const upload = usePlanUpload(floorId);
 
   return (
-    <ScrollContent footer={<PlanUploadControls upload={upload} />}>
+    <ScrollContent>
       <View style={styles.message}>
         <StatusMessage
           icon={MapIcon}
@@ -24,6 +24,7 @@ export function FirstPlanPrompt({ floorId }: FirstPlanPromptProps): ReactElement
           description={t('floorEditor.plan.emptyDescription')}
         />
       </View>
+      <PlanUploadControls upload={upload} />
     </ScrollContent>
   );
 }

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(colors => ({
     flexBasis: MIN_BUTTON_WIDTH,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.inputFill,
   },
