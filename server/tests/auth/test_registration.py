@@ -120,6 +120,12 @@ def test_private_network_domain_can_register(client, update_settings, domain):
     assert post_registration(client, email=f"ann@{domain}").status_code == 201
 
 
+def test_password_is_stored_as_an_argon2id_hash(client, database):
+    post_registration(client)
+
+    assert database.scalar(select(User.password_hash)).startswith("$argon2id$")
+
+
 def test_accented_password_matches_in_either_unicode_form(client):
     post_registration(client, password="cafe\u0301-au-lait-1")
 

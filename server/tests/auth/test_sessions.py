@@ -1,6 +1,10 @@
 from datetime import timedelta
+from hashlib import sha256
 
-from pindesk.models import UserStatus
+from sqlalchemy import select
+
+from pindesk.models import UserSession, UserStatus
+from tests.auth.api import post_sign_in
 
 
 def test_request_without_a_token_is_unauthenticated(client):
@@ -13,6 +17,12 @@ def test_pending_user_is_forbidden_outside_verification(create_client, create_us
     pending_client = create_client(create_user(status=UserStatus.PENDING))
 
     assert pending_client.get("/locations").status_code == 403
+
+
+def test_token_is_stored_hashed(client, employee, database):
+    token = post_sign_in(client).json()["token"]
+
+    assert database.scalar(select(UserSession.token_hash)) == sha256(token.encode()).hexdigest()
 
 
 def test_sign_out_ends_the_session(employee_client):

@@ -17,11 +17,6 @@ def post_check_in(client, booking):
     return client.post(f"/admin/bookings/{booking.id}/checkin")
 
 
-@pytest.fixture
-def booking(employee, desk, create_booking):
-    return create_booking(desk=desk, user=employee, start="09:00")
-
-
 @pytest.mark.parametrize("post_action", [post_cancellation, post_check_in])
 def test_employee_is_forbidden_even_for_their_own_booking(employee_client, booking, post_action):
     assert post_action(employee_client, booking).status_code == 403

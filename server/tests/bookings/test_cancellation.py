@@ -6,11 +6,6 @@ from tests.concurrency import run_concurrently
 from tests.defaults import TODAY, parse_local_time
 
 
-@pytest.fixture
-def booking(create_booking, desk, employee):
-    return create_booking(desk=desk, user=employee)
-
-
 def test_acceptance_check_8_status_becomes_cancelled(employee_client, booking):
     body = post_cancel(employee_client, booking=booking).json()
 

@@ -19,11 +19,6 @@ def desk(create_desk):
 
 
 @pytest.fixture
-def booking(create_booking, desk, employee):
-    return create_booking(desk=desk, user=employee, start="09:00")
-
-
-@pytest.fixture
 def check_in(employee_client, booking):
     return lambda qr_token=QR_TOKEN: post_check_in(
         employee_client, booking=booking, qr_token=qr_token

@@ -30,6 +30,18 @@ def test_desk_day_lock_keeps_only_the_active_bookings(
     assert database.scalar(select(DeskDayLock.booking_ids)) == [checked_in.id]
 
 
+def test_job_purges_only_the_empty_desk_day_locks(
+    database, desk, create_booking, cancel_all_bookings, run_jobs
+):
+    checked_in = create_booking(desk=desk, status=BookingStatus.CHECKED_IN)
+    create_booking(desk=desk, date=TOMORROW)
+    cancel_all_bookings()
+
+    run_jobs()
+
+    assert database.scalars(select(DeskDayLock.booking_ids)) == [[checked_in.id]]
+
+
 def test_ended_booking_is_not_cancelled(clock, desk, create_booking, cancel_all_bookings):
     create_booking(desk=desk, end="12:00")
     clock.freeze(parse_local_time(f"{TODAY} 12:00"))

@@ -14,11 +14,6 @@ from tests.defaults import TIMEZONE, TODAY, parse_local_time
 
 
 @pytest.fixture
-def booking(create_booking, desk, employee):
-    return create_booking(desk=desk, user=employee, start="09:00", end="17:00")
-
-
-@pytest.fixture
 def run_jobs_at(clock, run_jobs):
     def run(local_time, timezone=TIMEZONE):
         clock.freeze(parse_local_time(f"{TODAY} {local_time}", timezone))

@@ -16,11 +16,6 @@ def colleague_client(create_client, colleague):
     return create_client(colleague)
 
 
-@pytest.fixture
-def booking(employee, desk, create_booking):
-    return create_booking(desk=desk, user=employee)
-
-
 def post_transfer(client, booking_id, colleague):
     return client.post(f"/bookings/{booking_id}/transfer", json={"colleagueId": str(colleague.id)})
 

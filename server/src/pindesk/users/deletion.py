@@ -4,7 +4,6 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pindesk.auth.sign_in import confirm_password
-from pindesk.bookings.conditions import IS_ACTIVE
 from pindesk.bookings.deactivation import cancel_bookings, release_bookings
 from pindesk.bookings.locks import lock_bookings
 from pindesk.mail.outbox import queue_email
@@ -25,8 +24,8 @@ async def delete_account(
     await session.commit()
     await lock_user_unless_last_admin(session, user_id=user.id)
     is_own = Booking.user_id == user.id
-    # One call keeps the locks in key order, which the two calls below would not.
-    await lock_bookings(session, condition=is_own & IS_ACTIVE)
+    # Release, cancellation and deletion each update some bookings, out of key order.
+    await lock_bookings(session, condition=is_own)
     await release_bookings(session, condition=is_own, now=now)
     await cancel_bookings(
         session,
