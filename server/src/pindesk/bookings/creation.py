@@ -65,16 +65,14 @@ def validate_request_size(
     )
 
 
-async def commit_slot(
+async def try_book_slot(
     session: AsyncSession, *, slot: Slot, settings: OrganizationSettings, now: datetime
 ) -> UUID | ApiError:
     try:
-        booking_id = await book_slot(session, slot=slot, settings=settings, now=now)
+        return await book_slot(session, slot=slot, settings=settings, now=now)
     except (ConflictError, ValidationFailedError) as error:
         await session.rollback()
         return error
-    await session.commit()
-    return booking_id
 
 
 async def book_pairs(
@@ -85,7 +83,10 @@ async def book_pairs(
     settings: OrganizationSettings,
     now: datetime,
 ) -> PairOutcomes:
-    """Return an outcome per distinct pair, by date. A pair that the group has is a success."""
+    """Return an outcome per distinct pair, by date. A pair that the group has is a success.
+
+    The caller commits the last pair, so that the confirmation needs no transaction of its own.
+    """
     pairs = list(product(sorted(set(request.dates)), dict.fromkeys(request.desk_ids)))
     group_key = {"user_id": user_id, "group_id": request.group_id}
     group_bookings = (await session.scalars(SELECT_GROUP_BOOKINGS, group_key)).all()
@@ -98,7 +99,9 @@ async def book_pairs(
     if new_pairs:
         rules.validate_time_window(start=request.start, end=request.end, settings=settings)
         validate_request_size(new_pairs=new_pairs, group_bookings=group_bookings, settings=settings)
-    for booking_date, desk_id in new_pairs:
+    for index, (booking_date, desk_id) in enumerate(new_pairs):
+        if index > 0:
+            await session.commit()
         slot = Slot(
             booking_id=uuid4(),
             user_id=user_id,
@@ -108,7 +111,7 @@ async def book_pairs(
             start=request.start,
             end=request.end,
         )
-        outcomes[booking_date, desk_id] = await commit_slot(
+        outcomes[booking_date, desk_id] = await try_book_slot(
             session, slot=slot, settings=settings, now=now
         )
     return {pair: outcomes[pair] for pair in pairs}
