@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import {
   fetchColleagueBookings,
+  fetchColleagues,
   setFavoriteColleague,
   updateVisibility,
   type ColleagueBookingFilter,
@@ -12,6 +13,11 @@ import { BOOKINGS_KEY } from './useInvalidateBookings';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const COLLEAGUES_KEY = [BOOKINGS_KEY, 'colleagues'];
+
+/** The colleagues who have opted in and whose name matches `search`, favourites first. */
+export function useColleagues(search: string): PagedQuery<Schema<'ColleaguePage'>> {
+  return usePagedQuery([...COLLEAGUES_KEY, search], cursor => fetchColleagues(search, cursor));
+}
 
 export function useColleagueBookings(
   filter: ColleagueBookingFilter,

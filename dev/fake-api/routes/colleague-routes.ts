@@ -19,6 +19,11 @@ export function createColleagueRoutes(state: FakeState): FakeRoute[] {
   }
 
   return [
+    defineRoute('get', '/colleagues', ({ query, requireUser }) => ({
+      items: listColleagues(requireUser().id, query.search),
+      nextCursor: null,
+    })),
+
     defineRoute('get', '/colleagues/bookings', ({ query, requireUser }) => {
       const bookings = state.bookings
         .filter(isActiveBooking)

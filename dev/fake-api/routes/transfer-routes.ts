@@ -4,13 +4,6 @@ import type { FakeState } from '../fake-state';
 
 export function createTransferRoutes(state: FakeState): FakeRoute[] {
   return [
-    defineRoute('get', '/colleagues', ({ query: { search = '' }, requireUser }) => {
-      const items = state.users
-        .filter(user => user !== requireUser() && user.visibleToColleagues)
-        .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))
-        .map(({ id, name }) => ({ id, name, isFavorite: false }));
-      return { items, nextCursor: null };
-    }),
     defineRoute('post', '/bookings/{booking_id}/transfer', (request): undefined => {
       const booking = requireOwnBooking(state, request);
       const { colleagueId } = request.body;

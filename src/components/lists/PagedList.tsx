@@ -11,10 +11,11 @@ import { QueryFallback } from '../feedback/QueryFallback';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Page<Item>>;
-  renderItem(item: Item): ReactElement;
+  renderItem(item: Item, index: number, items: Item[]): ReactElement;
   emptyState: ReactElement;
   /** Scrolls with the items, and stays mounted in every state of `query`. */
   header?: ReactElement;
+  itemGap?: number;
 }
 
 /** A list of cards that loads the next page near its end, and refreshes when pulled. */
@@ -23,6 +24,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  itemGap = spacing.sm,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -50,7 +52,11 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={[styles.item, { paddingBottom: itemGap }]}>
+          {renderItem(item, index, items)}
+        </View>
+      )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={fallback}
@@ -82,5 +88,5 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  item: { paddingHorizontal: spacing.lg },
 });

@@ -1,84 +1,66 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { FavoriteButton } from '../../components/buttons/FavoriteButton';
 import { Avatar } from '../../components/lists/Avatar';
-import { Divider } from '../../components/lists/Divider';
 import { ListRow } from '../../components/lists/ListRow';
 import { useToggleFavoriteColleague } from '../../hooks/useColleagues';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { radius, spacing } from '../../themes/dimensions';
-import { createThemedStyles } from '../../themes/theme';
+import { spacing } from '../../themes/dimensions';
 import type { Schema } from '../../types/api';
 
 const MIN_WIDTH_FOR_AVATAR = 350;
 
 interface ColleagueRowProps {
   colleague: Schema<'ColleagueWithBookings'>;
-  /** Whether the row starts or ends its section's card. */
-  isFirst: boolean;
-  isLast: boolean;
   isBookable: boolean;
   onSitNearby(): void;
 }
 
 export function ColleagueRow({
   colleague,
-  isFirst,
-  isLast,
   isBookable,
   onSitNearby,
 }: ColleagueRowProps): ReactElement {
   const { name, isFavorite, bookings } = colleague;
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const { width, fontScale } = useWindowDimensions();
   const toggleFavorite = useToggleFavoriteColleague();
   const deskNames = new Set(bookings.map(booking => `${booking.floorName} · ${booking.deskLabel}`));
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
-      <ListRow
-        title={name}
-        titleVariant="bodyStrong"
-        subtitle={[...deskNames].join(', ')}
-        leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} />}
-        trailing={
-          <View style={styles.actions}>
-            {isBookable && (
-              <Button
-                variant={isFavorite ? 'primary' : 'link'}
-                size="small"
-                label={t('colleagues.sitNearby')}
-                accessibilityLabel={t('colleagues.sitNear', { name })}
-                onPress={onSitNearby}
-                style={styles.button}
-              />
-            )}
-            <FavoriteButton
-              name={name}
-              isFavorite={isFavorite}
-              isDisabled={!isOnline || toggleFavorite.isPending}
-              onPress={() => toggleFavorite.mutate(colleague)}
+    <ListRow
+      title={name}
+      titleVariant="bodyStrong"
+      subtitle={[...deskNames].join(', ')}
+      leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} />}
+      trailing={
+        <View style={styles.actions}>
+          {isBookable && (
+            <Button
+              variant={isFavorite ? 'primary' : 'link'}
+              size="small"
+              label={t('colleagues.sitNearby')}
+              accessibilityLabel={t('colleagues.sitNear', { name })}
+              onPress={onSitNearby}
+              style={styles.button}
             />
-          </View>
-        }
-      />
-    </View>
+          )}
+          <FavoriteButton
+            name={name}
+            isFavorite={isFavorite}
+            isDisabled={!isOnline || toggleFavorite.isPending}
+            onPress={() => toggleFavorite.mutate(colleague)}
+          />
+        </View>
+      }
+    />
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  row: { paddingHorizontal: spacing.md, backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: spacing.sm,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
+const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,4 +68,4 @@ const useStyles = createThemedStyles(colors => ({
     marginRight: -spacing.sm,
   },
   button: { flexShrink: 1 },
-}));
+});

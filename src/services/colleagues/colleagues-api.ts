@@ -7,6 +7,10 @@ export interface ColleagueBookingFilter {
   search: string;
 }
 
+export function fetchColleagues(search: string, cursor?: string): Promise<Schema<'ColleaguePage'>> {
+  return sendRequest('get', '/colleagues', { query: { search, cursor } });
+}
+
 export function fetchColleagueBookings(
   filter: ColleagueBookingFilter,
   cursor?: string,

@@ -24,6 +24,7 @@ export const bookings = {
     },
   },
   bookDesk: 'Book a desk',
+  rebook: 'Book this desk again',
   loadOlder: 'Load older bookings',
   olderOffline: 'Older bookings need a connection.',
   phases: {
@@ -79,12 +80,14 @@ export const bookings = {
     action: 'Hand over',
     prompt: 'Who should have desk {{label}} on {{date}}?',
     search: 'Search colleagues',
+    colleagues: 'Colleagues',
     emptyTitle: 'No colleagues found',
     emptyDescription: 'You can hand a desk to anyone who has chosen to be visible to colleagues.',
     confirmTitle: 'Hand over to {{name}}?',
     confirmDescription: 'Desk {{label}} on {{date}} becomes their booking. We’ll email them.',
     confirm: 'Hand over desk',
     success: 'Handed over to {{name}}',
+    alreadyTransferred: 'Desk {{label}} has been handed over',
   },
 } as const;
 

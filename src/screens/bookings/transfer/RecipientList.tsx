@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Avatar } from '../../../components/lists/Avatar';
-import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
-import { PagedList } from '../../../components/lists/PagedList';
-import { useColleagueDirectory } from '../../../hooks/useColleagueDirectory';
+import { useColleagues } from '../../../hooks/useColleagues';
 import type { Schema } from '../../../types/api';
+import { ColleagueSections } from '../../colleagues/ColleagueSections';
 
 interface RecipientListProps {
   search: string;
@@ -16,20 +15,20 @@ interface RecipientListProps {
 
 export function RecipientList({ search, onSelect }: RecipientListProps): ReactElement {
   const { t } = useTranslation();
-  const colleagues = useColleagueDirectory(search);
+  const colleagues = useColleagues(search);
 
   return (
-    <PagedList
+    <ColleagueSections
       query={colleagues}
-      renderItem={colleague => (
-        <ListGroup>
-          <ListRow
-            title={colleague.name}
-            leading={<Avatar name={colleague.name} />}
-            hasChevron
-            onPress={() => onSelect(colleague)}
-          />
-        </ListGroup>
+      title={t('bookings.transfer.colleagues')}
+      renderRow={colleague => (
+        <ListRow
+          title={colleague.name}
+          titleVariant="bodyStrong"
+          leading={<Avatar name={colleague.name} />}
+          hasChevron
+          onPress={() => onSelect(colleague)}
+        />
       )}
       emptyState={
         <EmptyState
