@@ -8,8 +8,8 @@ import { Notice } from '../../components/feedback/Notice';
 import { Typography } from '../../components/typography/Typography';
 import { useBookingTextValues } from '../../hooks/useBookingTextValues';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorCodeMessage } from '../../services/http/error-messages';
 import { spacing } from '../../themes/dimensions';
-import { getRefusalMessage } from './refusal-message';
 import type { DeskScan, ScanRefusal } from './useDeskScan';
 
 interface RefusalHelp {
@@ -64,7 +64,7 @@ export function ScanNotice({ scan }: ScanNoticeProps): ReactElement | null {
   const { detail, link } = getRefusalHelp(scan.refusal);
 
   return (
-    <Notice tone="danger" message={getRefusalMessage(scan.refusal.code)} detail={detail}>
+    <Notice tone="danger" message={getErrorCodeMessage(scan.refusal.code)} detail={detail}>
       {link && (
         <Touchable onPress={link.onPress} style={styles.link}>
           <Typography variant="labelStrong" color="danger" style={styles.linkLabel}>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { useTimeFormats } from '../../hooks/useTimeFormats';
+import { getErrorCodeMessage } from '../../services/http/error-messages';
 import type { Schema } from '../../types/api';
 import { DeskOnPlan } from '../bookings/DeskOnPlan';
-import { getRefusalMessage } from './refusal-message';
 
 interface UnavailableDeskProps {
   scanOffer: Schema<'ScanOffer'>;
@@ -27,7 +27,7 @@ export function UnavailableDesk({ scanOffer, onClose }: UnavailableDeskProps): R
         {refusal && (
           <Notice
             tone="warning"
-            message={isFloorFull ? t('checkIn.offer.floorFull') : getRefusalMessage(refusal)}
+            message={isFloorFull ? t('checkIn.offer.floorFull') : getErrorCodeMessage(refusal)}
           />
         )}
         <Button variant="secondary" label={t('common.done')} onPress={onClose} />

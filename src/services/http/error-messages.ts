@@ -1,4 +1,5 @@
 import { t } from '../../i18n/i18n';
+import type { Schema } from '../../types/api';
 import { ApiError, TransportError } from './http-errors';
 
 /** Translates an error. The fields of the response body, such as `count`, are interpolated. */
@@ -12,4 +13,9 @@ export function getErrorMessage(error: unknown): string {
     return t(`transportErrors.${error.reason}`);
   }
   return defaultValue;
+}
+
+/** Translates the code of a refusal that arrives inside a successful response. */
+export function getErrorCodeMessage(code: Schema<'ErrorCode'>): string {
+  return t(`errors.${code}`, { defaultValue: t('common.unexpectedError') });
 }

@@ -2,8 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../../components/lists/ListRow';
-import { getErrorMessage } from '../../../services/http/error-messages';
-import { ApiError } from '../../../services/http/http-errors';
+import { getErrorCodeMessage } from '../../../services/http/error-messages';
 import { radius, sizes } from '../../../themes/dimensions';
 import { createThemedStyles, useColors } from '../../../themes/theme';
 import type { Schema } from '../../../types/api';
@@ -14,10 +13,7 @@ interface RefusalRowProps {
   deskLabel: string;
 }
 
-export function RefusalRow({
-  result: { date, status, error },
-  deskLabel,
-}: RefusalRowProps): ReactElement {
+export function RefusalRow({ result: { date, error }, deskLabel }: RefusalRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
 
@@ -25,7 +21,7 @@ export function RefusalRow({
     <ListRow
       title={`${deskLabel} · ${formatDate(date, 'medium')}`}
       titleVariant="bodyStrong"
-      subtitle={getErrorMessage(error && new ApiError(status, error))}
+      subtitle={error ? getErrorCodeMessage(error.code) : undefined}
       leading={
         <View style={styles.icon}>
           <X size={sizes.iconSmall} color={colors.danger} />
