@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/inputs/FormTextField';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useReplacePendingEmail } from '../../hooks/useRegistration';
 import { AccountFormScreen } from './AccountFormScreen';
@@ -12,13 +12,13 @@ import { useAccountForm } from './useAccountForm';
 
 export function EmailCorrectionScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { email } = useCurrentUser();
   const form = useAccountForm({
     schema: emailRequestSchema,
     defaultValues: { email },
     mutation: useReplacePendingEmail(),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: closeScreen,
   });
 
   return (

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/inputs/FormTextField';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useReplacePendingMobile } from '../../hooks/useRegistration';
 import { formatMobileNumber } from '../../utils/mobile-numbers';
@@ -13,13 +13,13 @@ import { useAccountForm } from './useAccountForm';
 
 export function MobileCorrectionScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mobile } = useCurrentUser();
   const form = useAccountForm({
     schema: mobileRequestSchema,
     defaultValues: { mobile: formatMobileNumber(mobile) },
     mutation: useReplacePendingMobile(),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: closeScreen,
   });
 
   return (

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import accounts from '../../../dev/accounts.json';
-import { enterText, pressButton } from '../../../test/interactions';
+import { advanceTime, enterText, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render-app';
 
 const route = { name: 'PasswordChange' };
@@ -55,4 +55,16 @@ it('disables saving while offline', async () => {
   await setOnline(false);
 
   expect(screen.getByRole('button', { name: 'Save password' })).toBeDisabled();
+});
+
+it('leaves a screen open that the user reached while saving', async () => {
+  const { api } = await renderApp({ route });
+  api.switches.delayMs = 1_000;
+  await submitPasswords();
+  await pressButton('Back');
+  await pressButton('Scan a desk');
+
+  await advanceTime(1_000);
+
+  expect(screen.getByText('Scan the code on a desk')).toBeOnTheScreen();
 });

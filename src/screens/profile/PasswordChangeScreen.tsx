@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { CURRENT_PASSWORD_INPUT, NEW_PASSWORD_INPUT } from '../../components/inputs/input-presets';
 import { useUpdatePassword } from '../../hooks/useAccount';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { showToast } from '../../services/toast/toast';
 import { AccountFormScreen } from '../auth/AccountFormScreen';
 import { PasswordHints } from '../auth/PasswordHints';
@@ -14,14 +14,14 @@ import { useAccountForm } from '../auth/useAccountForm';
 
 export function PasswordChangeScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useAccountForm({
     schema: passwordUpdateSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     mutation: useUpdatePassword(),
     onSuccess() {
       showToast('success', t('profile.passwordChange.success'));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const newPassword = useWatch({ control: form.control, name: 'newPassword' });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { useEndBooking, type EndAction } from '../../../hooks/useBookingChanges';
 import { useBookingTextValues } from '../../../hooks/useBookingTextValues';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { showToast } from '../../../services/toast/toast';
 import type { Schema } from '../../../types/api';
@@ -24,7 +24,7 @@ interface EndBookingButtonProps {
 /** Cancels or releases the booking, after a confirmation. */
 export function EndBookingButton({ booking, action }: EndBookingButtonProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const getTextValues = useBookingTextValues();
   const endBooking = useEndBooking(booking.id);
@@ -33,10 +33,7 @@ export function EndBookingButton({ booking, action }: EndBookingButtonProps): Re
 
   function handleSuccess(): void {
     showToast('success', t(`bookings.${action}.success`));
-    // The user may have left the screen while the request was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   return (
