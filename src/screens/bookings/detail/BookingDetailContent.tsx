@@ -11,6 +11,7 @@ import { OpenScannerButton } from '../OpenScannerButton';
 import { BookingFields } from './BookingFields';
 import { BookingNotice } from './BookingNotice';
 import { EndBookingButton } from './EndBookingButton';
+import { RebookButton } from './RebookButton';
 import { RescheduleButton } from './RescheduleButton';
 import { TransferButton } from './TransferButton';
 
@@ -30,11 +31,13 @@ export function BookingDetailContent({ booking }: BookingDetailContentProps): Re
   return (
     <ScrollContent
       footer={
-        isActive && (
+        isActive ? (
           <>
             {phase === 'open' && <OpenScannerButton bookingId={booking.id} size="large" />}
             <EndBookingButton key={endAction} booking={booking} action={endAction} />
           </>
+        ) : (
+          <RebookButton booking={booking} />
         )
       }
     >
