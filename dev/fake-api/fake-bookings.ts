@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import type { Schema } from '../../src/types/api';
-import { hasOverlap } from '../../src/utils/times-of-day';
+import { hasOverlap } from '../../src/utils/time-ranges';
 import { requireById, type FakeRequest } from './fake-route';
 import type { FakeDesk, FakeState } from './fake-state';
 

@@ -1,22 +1,19 @@
 import { AMENITIES } from '../../src/constants/amenities';
 import type { Schema } from '../../src/types/api';
+import { isTooLateToBook } from '../../src/utils/booking-days';
 import { convertToWallClock } from '../../src/utils/calendar-dates';
+import { findNearest } from '../../src/utils/pin-geometry';
 import { getAspectRatio } from '../../src/utils/plan-geometry';
-import {
-  convertMinutesToTime,
-  convertTimeToMinutes,
-  SLOT_MINUTES,
-} from '../../src/utils/times-of-day';
+import { getEarliestStartToday } from '../../src/utils/time-windows';
 import { getDeskPlacement, listOverlappingBookings, requireFloor } from './fake-bookings';
 import type { FakeDesk, FakeState } from './fake-state';
 
 /** Offers a desk only if it is free from the next slot until closing. */
 export function buildScanOffer(state: FakeState, scannedDesk: FakeDesk): Schema<'ScanOffer'> {
   const { date, time } = convertToWallClock(Date.now(), state.settings.timezone);
-  const nextSlotIndex = Math.floor(convertTimeToMinutes(time) / SLOT_MINUTES) + 1;
   const slot = {
     date,
-    start: convertMinutesToTime(nextSlotIndex * SLOT_MINUTES),
+    start: getEarliestStartToday(state.settings, time),
     end: state.settings.closeTime,
   };
   const emptyOffer = {
@@ -25,20 +22,17 @@ export function buildScanOffer(state: FakeState, scannedDesk: FakeDesk): Schema<
     refusal: null,
     nearestOffer: null,
   };
-  if (time >= slot.end || slot.start >= slot.end) {
+  if (isTooLateToBook(state.settings, time)) {
     return { ...emptyOffer, refusal: 'outsideBookingHours' };
   }
 
   const bookedDeskIds = listOverlappingBookings(state, slot).map(({ deskId }) => deskId);
   const aspectRatio = getAspectRatio(requireFloor(state, scannedDesk.floorId));
-  const getDistance = ({ x, y }: FakeDesk): number =>
-    Math.hypot((x - scannedDesk.x) * aspectRatio, y - scannedDesk.y);
-  const [desk] = state.desks
-    .filter(
-      ({ id, floorId, enabled }) =>
-        floorId === scannedDesk.floorId && enabled && !bookedDeskIds.includes(id),
-    )
-    .sort((first, second) => getDistance(first) - getDistance(second));
+  const freeDesks = state.desks.filter(
+    ({ id, floorId, enabled }) =>
+      floorId === scannedDesk.floorId && enabled && !bookedDeskIds.includes(id),
+  );
+  const desk = findNearest(freeDesks, scannedDesk, { width: aspectRatio, height: 1 });
   const amenities = AMENITIES.filter(amenity => desk?.amenities.includes(amenity));
   const offer = desk ? { ...slot, desk: { ...desk, amenities } } : null;
   return desk === scannedDesk

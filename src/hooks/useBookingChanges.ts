@@ -6,7 +6,7 @@ import {
 } from '../services/bookings/own-bookings-api';
 import { ApiError } from '../services/http/http-errors';
 import type { Schema } from '../types/api';
-import type { TimeRange } from '../utils/times-of-day';
+import type { TimeRange } from '../utils/time-ranges';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useInvalidateBookings } from './useInvalidateBookings';
 import { useSetBooking } from './useOwnBookings';
@@ -29,6 +29,7 @@ export function useTransferBooking(bookingId: string): ApiMutation<void, string>
   return useApiMutation({
     mutationFn: colleagueId => transferBooking(bookingId, colleagueId),
     onSuccess: useInvalidateBookings(),
+    onError: useInvalidateOnRefusal(),
   });
 }
 
@@ -44,11 +45,17 @@ function useBookingUpdate<Variables>(
       setBooking(booking);
       invalidateBookings();
     },
-    onError(error) {
-      // A refusal usually means that the cached booking is out of date.
-      if (error instanceof ApiError) {
-        invalidateBookings();
-      }
-    },
+    onError: useInvalidateOnRefusal(),
   });
+}
+
+// A refusal usually means that the cached booking is out of date.
+function useInvalidateOnRefusal(): (error: Error) => void {
+  const invalidateBookings = useInvalidateBookings();
+
+  return error => {
+    if (error instanceof ApiError) {
+      invalidateBookings();
+    }
+  };
 }

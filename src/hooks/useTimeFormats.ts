@@ -1,7 +1,7 @@
 import { usePlatform } from '../platform/platform-context';
 import { convertToWallClock } from '../utils/calendar-dates';
 import { formatTimeOfDay } from '../utils/date-formats';
-import type { TimeRange } from '../utils/times-of-day';
+import type { TimeRange } from '../utils/time-ranges';
 import { useSettings } from './useSettings';
 
 export interface TimeFormats {

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { TimeRange } from '../utils/times-of-day';
+import type { TimeRange } from '../utils/time-ranges';
 import { sessionEnded } from './session-slice';
 
 export type DeskViewMode = 'plan' | 'list';

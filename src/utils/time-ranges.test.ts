@@ -1,4 +1,4 @@
-import { mergeRanges, subtractRanges } from './time-ranges';
+import { hasOverlap, mergeRanges, subtractRanges } from './time-ranges';
 
 const BOOKED_RANGES = [
   { start: '15:00', end: '19:00' },
@@ -18,4 +18,14 @@ it('joins overlapping ranges', () => {
     { start: '09:00', end: '13:00' },
     { start: '15:00', end: '19:00' },
   ]);
+});
+
+it('finds no overlap between adjacent ranges', () => {
+  expect(hasOverlap({ start: '09:00', end: '13:00' }, { start: '13:00', end: '18:00' })).toBe(
+    false,
+  );
+});
+
+it('finds an overlap of one slot', () => {
+  expect(hasOverlap({ start: '09:00', end: '13:00' }, { start: '12:45', end: '18:00' })).toBe(true);
 });

@@ -1,5 +1,14 @@
-import { getEarlierTime, getLaterTime } from './time-windows';
-import { convertTimeToMinutes, type TimeRange } from './times-of-day';
+import { convertTimeToMinutes, getEarlierTime, getLaterTime } from './times-of-day';
+
+/** A half-open range of HH:mm times, which compare correctly as strings. */
+export interface TimeRange {
+  start: string;
+  end: string;
+}
+
+export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
+  return first.start < second.end && second.start < first.end;
+}
 
 export function getDurationMinutes({ start, end }: TimeRange): number {
   return convertTimeToMinutes(end) - convertTimeToMinutes(start);

@@ -1,9 +1,11 @@
 import type { Schema } from '../types/api';
+import type { TimeRange } from './time-ranges';
 import {
   convertMinutesToTime,
   convertTimeToMinutes,
+  getEarlierTime,
+  getLaterTime,
   SLOT_MINUTES,
-  type TimeRange,
 } from './times-of-day';
 
 const LAST_SLOT_MINUTES = 24 * 60 - SLOT_MINUTES;
@@ -30,14 +32,6 @@ export function addSlots(time: string, slotCount: number): string {
 export function listSlots({ start, end }: TimeRange): string[] {
   const length = (convertTimeToMinutes(end) - convertTimeToMinutes(start)) / SLOT_MINUTES + 1;
   return Array.from({ length }, (_, index) => addSlots(start, index));
-}
-
-export function getLaterTime(first: string, second: string): string {
-  return first > second ? first : second;
-}
-
-export function getEarlierTime(first: string, second: string): string {
-  return first < second ? first : second;
 }
 
 export function getEarliestStartToday(hours: BookingHours, currentTime: string): string {

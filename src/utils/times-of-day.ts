@@ -2,12 +2,6 @@ import moment from 'moment-timezone';
 
 export const SLOT_MINUTES = 15;
 
-/** A half-open range of HH:mm times, which compare correctly as strings. */
-export interface TimeRange {
-  start: string;
-  end: string;
-}
-
 export function convertTimeToMinutes(time: string): number {
   return moment.duration(time).asMinutes();
 }
@@ -16,6 +10,10 @@ export function convertMinutesToTime(minutes: number): string {
   return moment.utc(0).add(minutes, 'minutes').format('HH:mm');
 }
 
-export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
-  return first.start < second.end && second.start < first.end;
+export function getLaterTime(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
+export function getEarlierTime(first: string, second: string): string {
+  return first < second ? first : second;
 }

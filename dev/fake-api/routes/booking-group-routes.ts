@@ -1,7 +1,6 @@
 import type { Schema } from '../../../src/types/api';
-import { hasOverlap } from '../../../src/utils/times-of-day';
 import type { FakeSwitches } from '../fake-adapter';
-import { insertBooking, isActiveBooking } from '../fake-bookings';
+import { insertBooking, listOverlappingBookings } from '../fake-bookings';
 import { defineRoute, requireById, type FakeRoute } from '../fake-route';
 import type { FakeState } from '../fake-state';
 
@@ -33,9 +32,7 @@ export function createBookingGroupRoutes(state: FakeState, switches: FakeSwitche
 
 function bookSlot(state: FakeState, slot: Slot): Schema<'BookingResult'> {
   const { userId, groupId, deskId, date } = slot;
-  const overlapping = state.bookings.filter(
-    booking => isActiveBooking(booking) && booking.date === date && hasOverlap(booking, slot),
-  );
+  const overlapping = listOverlappingBookings(state, slot);
   const deskBooking = overlapping.find(booking => booking.deskId === deskId);
 
   if (deskBooking?.groupId === groupId) {

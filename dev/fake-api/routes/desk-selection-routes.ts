@@ -1,6 +1,6 @@
 import { AMENITIES } from '../../../src/constants/amenities';
 import type { Schema } from '../../../src/types/api';
-import { hasOverlap, type TimeRange } from '../../../src/utils/times-of-day';
+import { hasOverlap, type TimeRange } from '../../../src/utils/time-ranges';
 import { isActiveBooking } from '../fake-bookings';
 import { defineRoute, type FakeRoute } from '../fake-route';
 import type { FakeDesk, FakeState } from '../fake-state';

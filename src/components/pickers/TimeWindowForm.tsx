@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTimeFormats } from '../../hooks/useTimeFormats';
 import { spacing } from '../../themes/dimensions';
+import type { TimeRange } from '../../utils/time-ranges';
 import {
   addSlots,
   correctEnd,
@@ -12,7 +13,7 @@ import {
   listTimePresets,
   type TimeLimits,
 } from '../../utils/time-windows';
-import type { TimeRange } from '../../utils/times-of-day';
+import { getLaterTime } from '../../utils/times-of-day';
 import { Button } from '../buttons/Button';
 import { Chip } from '../buttons/Chip';
 import { Notice } from '../feedback/Notice';
@@ -53,6 +54,7 @@ export function TimeWindowForm({
   const newStarts = isStartLocked
     ? []
     : listSlots({ start: limits.earliestStart, end: getLatestStart(limits) });
+  const earliestEnd = getLaterTime(getEarliestEnd(start, limits), limits.earliestStart);
 
   return (
     <>
@@ -80,7 +82,7 @@ export function TimeWindowForm({
         <TimeSlotList
           label={t('deskSelection.time.until')}
           slots={slots}
-          enabledSlots={listSlots({ start: getEarliestEnd(start, limits), end: limits.closeTime })}
+          enabledSlots={listSlots({ start: earliestEnd, end: limits.closeTime })}
           value={end}
           onChange={time => setTimeWindow({ start, end: time })}
         />

@@ -68,3 +68,16 @@ it('disables the transfer offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Hand over desk' })).toBeDisabled();
 });
+
+it('confirms the transfer when Retry follows a lost reply', async () => {
+  const { api } = await renderTransfer();
+  await pressButton(/Jonas Lind/);
+  api.switches.failure = 'lostReply';
+  await pressButton('Hand over desk');
+  api.switches.failure = 'none';
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('status')).toHaveTextContent('Desk A-01 has been handed over');
+  expect(screen.getByRole('tab', { name: 'My bookings' })).toBeOnTheScreen();
+});

@@ -31,6 +31,7 @@ export function FloorContent({ criteria }: FloorContentProps): ReactElement {
   const suggestionResult = useDeskSuggestion(desks ?? [], criteria);
   const confirmation = useBookingConfirmation(criteria);
   const [trayHeight, setTrayHeight] = useState(0);
+  const hasSelection = selectedDesks.length > 0;
   useRefetchOnFocus(query.refetch);
 
   function renderDesks(): ReactElement {
@@ -47,11 +48,12 @@ export function FloorContent({ criteria }: FloorContentProps): ReactElement {
         desks={desks}
         selectedDeskIds={selectedDesks.map(desk => desk.id)}
         suggestedDeskId={suggestionResult.suggestion?.desk.id}
-        trayHeight={selectedDesks.length > 0 ? trayHeight : 0}
+        trayHeight={hasSelection ? trayHeight : 0}
         banner={
           <AvailabilityBanner
             query={query}
             {...suggestionResult}
+            isTrayOpen={hasSelection}
             onBook={desk => confirmation.open([desk])}
           />
         }
@@ -67,7 +69,7 @@ export function FloorContent({ criteria }: FloorContentProps): ReactElement {
       <CriteriaToolbar criteria={criteria} desks={desks ?? []} />
       {renderDesks()}
       <SelectionTray
-        isOpen={selectedDesks.length > 0 && !confirmation.pendingGroup}
+        isOpen={hasSelection && !confirmation.pendingGroup}
         criteria={criteria}
         desks={selectedDesks}
         onBook={() => confirmation.open(selectedDesks)}

@@ -9,8 +9,8 @@ import {
   restrictLateToday,
   type BookingDay,
 } from '../../utils/booking-days';
+import type { TimeRange } from '../../utils/time-ranges';
 import { fitTimeWindow, getEarliestStartToday, type TimeLimits } from '../../utils/time-windows';
-import type { TimeRange } from '../../utils/times-of-day';
 
 export interface BookingSchedule {
   days: BookingDay[];

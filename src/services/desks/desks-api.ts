@@ -1,5 +1,5 @@
 import type { Schema } from '../../types/api';
-import type { TimeRange } from '../../utils/times-of-day';
+import type { TimeRange } from '../../utils/time-ranges';
 import { sendRequest } from '../http/send-request';
 
 export interface AvailabilityParameters extends TimeRange {

@@ -33,3 +33,12 @@ it('reports an extension that overlaps the desk’s next booking', async () => {
     'Someone else has this desk for part of that time.',
   );
 });
+
+it('offers no end that has already passed', async () => {
+  await renderBookingDetail('14:00', { status: 'checkedIn' });
+
+  await pressButton('Change time');
+
+  expect(screen.getByLabelText('Until 14:00')).toBeDisabled();
+  expect(screen.getByLabelText('Until 14:15')).toBeEnabled();
+});

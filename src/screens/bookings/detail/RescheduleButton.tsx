@@ -12,8 +12,8 @@ import { getErrorMessage } from '../../../services/http/error-messages';
 import { showToast } from '../../../services/toast/toast';
 import type { Schema } from '../../../types/api';
 import type { WallClock } from '../../../utils/calendar-dates';
+import type { TimeRange } from '../../../utils/time-ranges';
 import { getEarliestStartToday } from '../../../utils/time-windows';
-import type { TimeRange } from '../../../utils/times-of-day';
 
 interface RescheduleButtonProps {
   booking: Schema<'Booking'>;

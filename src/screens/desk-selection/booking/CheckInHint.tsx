@@ -7,11 +7,8 @@ import { useSettings } from '../../../hooks/useSettings';
 import { useTimeFormats } from '../../../hooks/useTimeFormats';
 import { sizes, spacing } from '../../../themes/dimensions';
 import { useColors } from '../../../themes/theme';
-import {
-  convertMinutesToTime,
-  convertTimeToMinutes,
-  type TimeRange,
-} from '../../../utils/times-of-day';
+import type { TimeRange } from '../../../utils/time-ranges';
+import { convertMinutesToTime, convertTimeToMinutes } from '../../../utils/times-of-day';
 
 interface CheckInHintProps {
   timeWindow: TimeRange;

@@ -5,7 +5,7 @@ import {
   tapDesk,
   toggleDay,
 } from '../../../../test/book-interactions';
-import { pressButton, pressControl } from '../../../../test/interactions';
+import { advanceTime, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/render-app';
 
 async function selectTwoDesksForTwoDays() {
@@ -91,4 +91,27 @@ it('books once when Retry follows a lost reply', async () => {
 
   expect(screen.getByText('4 bookings confirmed')).toBeOnTheScreen();
   expect(api.state.bookings).toHaveLength(4);
+});
+
+it('moves the start on when it passes while the sheet is open', async () => {
+  const { api } = await renderApp({ api: createSmallOfficeApi(), now: '2027-03-01T09:14:55Z' });
+  await pressButton('Book desk A-01');
+  await advanceTime(10_000);
+
+  await pressButton('Confirm');
+
+  expect(api.state.bookings).toMatchObject([{ start: '09:30' }]);
+});
+
+it('repeats the first request when Confirm follows a lost reply', async () => {
+  const { api } = await renderApp({ api: createSmallOfficeApi(), now: '2027-03-01T09:14:55Z' });
+  await pressButton('Book desk A-01');
+  api.switches.failure = 'lostReply';
+  await pressButton('Confirm');
+  await advanceTime(10_000);
+
+  await pressButton('Confirm');
+
+  const requests = api.requests.filter(({ url }) => url === '/bookings');
+  expect(requests).toMatchObject([{ body: { start: '09:15' } }, { body: { start: '09:15' } }]);
 });

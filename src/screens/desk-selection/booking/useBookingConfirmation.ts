@@ -9,15 +9,15 @@ import { useClientState } from '../../../redux/store';
 import { hideToast, showToast } from '../../../services/toast/toast';
 import type { Schema } from '../../../types/api';
 import type { FloorDesk } from '../../../types/floor-desk';
-import type { TimeRange } from '../../../utils/times-of-day';
+import type { TimeRange } from '../../../utils/time-ranges';
 import type { BookingSchedule } from '../useBookingSchedule';
 
-/** Fixed when the Confirm sheet opens, so that every attempt sends the same request. */
-export interface PendingGroup {
+interface GroupDraft {
   groupId: string;
   desks: FloorDesk[];
   dates: string[];
-  timeWindow: TimeRange;
+  /** Follows the clock until the first attempt sets it, so that a retry sends the same request. */
+  timeWindow?: TimeRange;
 }
 
 /** A response in which the server refused at least one desk-day. */
@@ -26,7 +26,7 @@ export interface IncompleteGroup extends Schema<'BookingGroup'> {
 }
 
 export interface BookingConfirmation {
-  pendingGroup?: PendingGroup;
+  pendingGroup?: Required<GroupDraft>;
   incompleteGroup?: IncompleteGroup;
   isSubmitting: boolean;
   open(desks: FloorDesk[]): void;
@@ -41,16 +41,17 @@ export function useBookingConfirmation(schedule: BookingSchedule): BookingConfir
   const platform = usePlatform();
   const { mutate, isPending } = useCreateBookings();
   const incompleteGroupId = useClientState(state => state.bookingDraft.incompleteGroupId);
-  const [pendingGroup, setPendingGroup] = useState<PendingGroup>();
+  const [draft, setDraft] = useState<GroupDraft>();
   const [incompleteGroup, setIncompleteGroup] = useState<IncompleteGroup>();
+  const pendingGroup = draft && { timeWindow: schedule.timeWindow, ...draft };
 
   function open(desks: FloorDesk[]): void {
     const groupId = incompleteGroupId ?? platform.createUuid();
-    setPendingGroup({ groupId, desks, dates: schedule.dates, timeWindow: schedule.timeWindow });
+    setDraft({ groupId, desks, dates: schedule.dates });
   }
 
   function close(): void {
-    setPendingGroup(undefined);
+    setDraft(undefined);
     setIncompleteGroup(undefined);
   }
 
@@ -72,6 +73,7 @@ export function useBookingConfirmation(schedule: BookingSchedule): BookingConfir
       return;
     }
     const { groupId, desks, dates, timeWindow } = pendingGroup;
+    setDraft(pendingGroup);
     hideToast();
     mutate(
       { groupId, deskIds: desks.map(desk => desk.id), dates, ...timeWindow },

@@ -7,7 +7,7 @@ import { Typography } from '../../../components/typography/Typography';
 import { radius, spacing } from '../../../themes/dimensions';
 import { createThemedStyles } from '../../../themes/theme';
 import type { FloorDesk } from '../../../types/floor-desk';
-import type { TimeRange } from '../../../utils/times-of-day';
+import type { TimeRange } from '../../../utils/time-ranges';
 import { listAmenityLabels } from '../amenity-labels';
 import { DeskStateBadge } from './DeskStateBadge';
 import { FavoriteDeskButton } from './FavoriteDeskButton';

@@ -5,8 +5,7 @@ import { useSettings } from '../../../hooks/useSettings';
 import { useTimeFormats } from '../../../hooks/useTimeFormats';
 import type { Tone } from '../../../themes/colors';
 import type { FloorDesk } from '../../../types/floor-desk';
-import { getDurationMinutes, subtractRanges } from '../../../utils/time-ranges';
-import type { TimeRange } from '../../../utils/times-of-day';
+import { getDurationMinutes, subtractRanges, type TimeRange } from '../../../utils/time-ranges';
 
 // A shorter gap is rarely worth a trip to the office.
 const MIN_NOTABLE_GAP_MINUTES = 120;

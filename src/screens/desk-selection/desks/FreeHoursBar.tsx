@@ -4,8 +4,7 @@ import { useSettings } from '../../../hooks/useSettings';
 import { radius } from '../../../themes/dimensions';
 import { createThemedStyles } from '../../../themes/theme';
 import type { FloorDesk } from '../../../types/floor-desk';
-import { getDurationMinutes, subtractRanges } from '../../../utils/time-ranges';
-import type { TimeRange } from '../../../utils/times-of-day';
+import { getDurationMinutes, subtractRanges, type TimeRange } from '../../../utils/time-ranges';
 
 interface FreeHoursBarProps {
   desk: FloorDesk;

@@ -9,8 +9,7 @@ import { deskToggled } from '../../../redux/booking-draft-slice';
 import { useClientState } from '../../../redux/store';
 import { hideToast, showToast } from '../../../services/toast/toast';
 import type { FloorDesk } from '../../../types/floor-desk';
-import { mergeRanges } from '../../../utils/time-ranges';
-import { hasOverlap, type TimeRange } from '../../../utils/times-of-day';
+import { hasOverlap, mergeRanges, type TimeRange } from '../../../utils/time-ranges';
 
 interface DeskSelection {
   /** A desk stays selected when it stops being free. */

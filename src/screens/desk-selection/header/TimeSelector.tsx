@@ -7,8 +7,8 @@ import { TimeWindowSheet } from '../../../components/pickers/TimeWindowSheet';
 import { useSettings } from '../../../hooks/useSettings';
 import { useTimeFormats } from '../../../hooks/useTimeFormats';
 import { timeWindowSelected } from '../../../redux/booking-defaults-slice';
+import type { TimeRange } from '../../../utils/time-ranges';
 import { getPreferredWindow } from '../../../utils/time-windows';
-import type { TimeRange } from '../../../utils/times-of-day';
 import type { BookingSchedule } from '../useBookingSchedule';
 
 interface TimeSelectorProps {

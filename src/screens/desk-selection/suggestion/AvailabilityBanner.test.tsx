@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createSmallOfficeApi, toggleDay } from '../../../../test/book-interactions';
+import { createSmallOfficeApi, tapDesk, toggleDay } from '../../../../test/book-interactions';
 import { addBooking } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/render-app';
@@ -60,4 +60,26 @@ it('says when only the filters rule out the free desks', async () => {
   await pressButton('No free desks match');
 
   expect(screen.getByText('Other desks on this floor are free')).toBeOnTheScreen();
+});
+
+it('offers a desk again once the user’s booking was cancelled elsewhere', async () => {
+  const api = createSmallOfficeApi();
+  const booking = addBooking(api);
+  await renderApp({ api });
+  await pressControl('tab', 'Profile');
+  booking.status = 'cancelled';
+
+  await pressControl('tab', 'Book');
+
+  expect(screen.getByText('Desk A-01 is free')).toBeOnTheScreen();
+});
+
+it('offers a desk again once the selected desk was deleted', async () => {
+  const { api } = await renderApp({ api: createSmallOfficeApi() });
+  await tapDesk('A-03');
+  api.state.desks = api.state.desks.filter(desk => desk.label !== 'A-03');
+
+  await toggleDay('Tuesday 2 March');
+
+  expect(screen.getByRole('button', { name: 'Book desk A-01' })).toBeOnTheScreen();
 });

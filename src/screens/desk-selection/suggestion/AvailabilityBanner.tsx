@@ -17,6 +17,7 @@ import type { SuggestionResult } from './useDeskSuggestion';
 
 interface AvailabilityBannerProps extends SuggestionResult {
   query: Availability['query'];
+  isTrayOpen: boolean;
   onBook(desk: FloorDesk): void;
 }
 
@@ -26,6 +27,7 @@ export function AvailabilityBanner({
   suggestion,
   ownBooking,
   isLoading,
+  isTrayOpen,
   onBook,
 }: AvailabilityBannerProps): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +61,13 @@ export function AvailabilityBanner({
     return <OwnBookingBanner booking={ownBooking} />;
   }
   if (suggestion) {
-    return <SuggestionBanner suggestion={suggestion} onBook={() => onBook(suggestion.desk)} />;
+    return (
+      <SuggestionBanner
+        suggestion={suggestion}
+        isTrayOpen={isTrayOpen}
+        onBook={() => onBook(suggestion.desk)}
+      />
+    );
   }
   if (!query.data || isLoading) {
     return <Skeleton style={styles.skeleton} />;

@@ -9,17 +9,18 @@ import { ActionBanner } from './ActionBanner';
 
 interface SuggestionBannerProps {
   suggestion: DeskSuggestion;
+  /** The tray has its own Book button, for other desks. */
+  isTrayOpen: boolean;
   onBook(): void;
 }
 
 export function SuggestionBanner({
   suggestion: { desk, reason },
+  isTrayOpen,
   onBook,
 }: SuggestionBannerProps): ReactElement {
   const { t } = useTranslation();
   const name = useClientState(state => state.bookingDraft.nearbyColleague?.name ?? '');
-  // The tray has its own Book button, for other desks.
-  const isTrayOpen = useClientState(state => state.bookingDraft.deskIds.length > 0);
   const details = [
     t(`deskSelection.suggestion.reasons.${reason}`, { name }),
     ...listAmenityLabels(desk.amenities).slice(0, 1),

@@ -1,12 +1,13 @@
 import { useDeskPreferences } from '../../../hooks/useDeskPreferences';
-import { useUpcomingBookings } from '../../../hooks/useOwnBookings';
+import { useFirstBookingPage } from '../../../hooks/useOwnBookings';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useClientState } from '../../../redux/store';
 import type { Schema } from '../../../types/api';
 import type { FloorDesk } from '../../../types/floor-desk';
 import { listFreeDesks } from '../../../utils/desk-filters';
 import { suggestDesk, type DeskSuggestion } from '../../../utils/desk-suggestions';
 import { getAspectRatio } from '../../../utils/plan-geometry';
-import { hasOverlap } from '../../../utils/times-of-day';
+import { hasOverlap } from '../../../utils/time-ranges';
 import type { BookingCriteria } from '../useBookingSchedule';
 
 export interface SuggestionResult {
@@ -24,7 +25,10 @@ export function useDeskSuggestion(
   const { amenities, nearbyColleague, incompleteGroupId } = useClientState(
     state => state.bookingDraft,
   );
-  const ownBooking = useUpcomingBookings()?.find(
+  const upcomingPage = useFirstBookingPage('upcoming');
+  useRefetchOnFocus(upcomingPage.refetch);
+
+  const ownBooking = upcomingPage.data?.items.find(
     booking =>
       dates.includes(booking.date) &&
       hasOverlap(booking, timeWindow) &&
