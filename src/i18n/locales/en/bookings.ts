@@ -87,7 +87,6 @@ export const bookings = {
     confirmDescription: 'Desk {{label}} on {{date}} becomes their booking. We’ll email them.',
     confirm: 'Hand over desk',
     success: 'Handed over to {{name}}',
-    alreadyTransferred: 'Desk {{label}} has been handed over',
   },
 } as const;
 

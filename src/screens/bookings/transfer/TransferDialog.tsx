@@ -7,7 +7,6 @@ import { useTransferBooking } from '../../../hooks/useBookingChanges';
 import { useBookingTextValues } from '../../../hooks/useBookingTextValues';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../services/http/error-messages';
-import type { ApiError } from '../../../services/http/http-errors';
 import { showToast } from '../../../services/toast/toast';
 import type { Schema } from '../../../types/api';
 
@@ -26,25 +25,16 @@ export function TransferDialog({ booking, recipient, onClose }: TransferDialogPr
   const getTextValues = useBookingTextValues();
   const values = { ...getTextValues(booking), name: recipient?.name ?? '' };
 
-  function completeTransfer(message: string): void {
-    showToast('success', message);
-    navigation.dispatch(StackActions.popTo('Tabs'));
-  }
-
-  function handleRefusal(error: ApiError): void {
-    // Only a transfer takes a booking from its owner, so an earlier attempt has succeeded.
-    if (error.code === 'notFound') {
-      completeTransfer(t('bookings.transfer.alreadyTransferred', values));
-      return;
-    }
-    showToast('error', getErrorMessage(error));
-    onClose();
-  }
-
   function confirmTransfer(colleagueId: string): void {
     transferBooking.mutate(colleagueId, {
-      onSuccess: () => completeTransfer(t('bookings.transfer.success', values)),
-      onRefusal: handleRefusal,
+      onSuccess() {
+        showToast('success', t('bookings.transfer.success', values));
+        navigation.dispatch(StackActions.popTo('Tabs'));
+      },
+      onRefusal(error) {
+        showToast('error', getErrorMessage(error));
+        onClose();
+      },
     });
   }
 
