@@ -1,6 +1,6 @@
 import { usePlatform } from '../platform/platform-context';
 import { convertToWallClock } from '../utils/calendar-dates';
-import { formatTimeOfDay } from '../utils/date-formats';
+import { formatHours, formatTimeOfDay } from '../utils/date-formats';
 import type { TimeRange } from '../utils/time-ranges';
 import { useSettings } from './useSettings';
 
@@ -19,7 +19,7 @@ export function useTimeFormats(): TimeFormats {
 
   return {
     formatTime,
-    formatTimeRange: ({ start, end }) => `${formatTime(start)}–${formatTime(end)}`,
+    formatTimeRange: range => formatHours(range, uses24HourClock),
     formatInstant: instant => formatTime(convertToWallClock(instant, timezone).time),
   };
 }

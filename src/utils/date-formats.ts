@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { parseDate } from './calendar-dates';
+import type { TimeRange } from './time-ranges';
 
 const DATE_FORMATS = {
   weekday: 'ddd',
@@ -19,4 +20,11 @@ export function formatDate(date: string, format: keyof typeof DATE_FORMATS): str
 
 export function formatTimeOfDay(time: string, uses24HourClock: boolean): string {
   return uses24HourClock ? time : moment.utc(time, 'HH:mm').format('h:mm A');
+}
+
+/** Whole hours lose their minutes on a 12-hour clock, where a range is otherwise too wide. */
+export function formatHours({ start, end }: TimeRange, uses24HourClock: boolean): string {
+  return [start, end]
+    .map(time => formatTimeOfDay(time, uses24HourClock).replace(':00 ', ' '))
+    .join('–');
 }
