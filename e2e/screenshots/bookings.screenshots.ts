@@ -39,9 +39,10 @@ test('my bookings', async ({
   await captureScreenshot('bookings-upcoming');
   await context.setOffline(true);
   await captureScreenshot('bookings-offline');
-  await context.setOffline(false);
 
   await openFirstBooking(page);
+  await captureScreenshot('booking-detail-offline');
+  await context.setOffline(false);
   await captureScreenshot('booking-detail');
   await tapButton(page, 'Cancel');
   await captureScreenshot('booking-cancel');
@@ -83,6 +84,9 @@ test('team booking with long names', async ({
     .tap();
   await captureScreenshot('booking-transfer-confirm');
   await tapButton(page, 'Not now');
+  await page.getByLabel('Search colleagues').fill('zzz');
+  await page.getByText('No colleagues found').waitFor();
+  await captureScreenshot('booking-transfer-no-match');
   await tapButton(page, 'Back');
   await tapButton(page, 'Change time');
   await captureScreenshot('booking-change-time');

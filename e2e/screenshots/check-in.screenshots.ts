@@ -5,6 +5,7 @@ import { test } from '../support/screenshot-fixtures';
 
 test('check-in', async ({
   page,
+  context,
   openApp,
   phone,
   server,
@@ -18,6 +19,9 @@ test('check-in', async ({
   await openApp(employee);
   await tapButton(page, 'Scan a desk');
   await captureScreenshot('scan');
+  await context.setOffline(true);
+  await captureScreenshot('scan-offline');
+  await context.setOffline(false);
 
   for (const status of ['undetermined', 'denied', 'unavailable'] as const) {
     await phone.setCameraStatus(status);
@@ -58,4 +62,30 @@ test('scan to book', async ({ page, openApp, phone, adminApi, captureScreenshot 
   await phone.scanCode(otherDesk.qrToken);
   await page.getByText('Book and check in').waitFor();
   await captureScreenshot('scan-desk-free');
+});
+
+test('scan outside the window', async ({
+  page,
+  openApp,
+  phone,
+  server,
+  adminApi,
+  employeeApi,
+  captureScreenshot,
+}) => {
+  const [desk] = await listSampleDesks(adminApi);
+  await bookDesks(employeeApi, [desk]);
+
+  for (const [name, instant, message] of [
+    ['scan-too-early', '2027-01-11T08:30:00Z', 'Check-in isn’t open yet'],
+    ['scan-too-late', '2027-01-11T09:31:00Z', 'Check-in has closed'],
+    ['scan-weekend', '2027-01-16T11:00:00Z', 'You can’t book desk A-01 now'],
+  ]) {
+    await server.freezeClock(instant);
+    await openApp(employee);
+    await tapButton(page, 'Scan a desk');
+    await phone.scanCode(desk.qrToken);
+    await page.getByText(message).waitFor();
+    await captureScreenshot(name);
+  }
 });
