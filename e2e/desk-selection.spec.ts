@@ -166,3 +166,17 @@ test('a booking takes two taps from launch', async ({ page, openApp, employeeApi
   expect((await employeeApi('get', '/bookings/mine', UPCOMING)).items).toHaveLength(1);
   expect(tapCount).toBe(2);
 });
+
+test('Sit nearby scrolls Book to the colleague’s day', async ({ page, openApp }) => {
+  await openApp(employee);
+  await tapButton(page, /^Who’s in: /);
+  await tapButton(page, 'Keep me hidden');
+  await page.getByRole('radio', { name: 'Wednesday 20 January' }).tap();
+
+  await page
+    .getByRole('button', { name: /^Sit near/ })
+    .first()
+    .tap();
+
+  await expect(page.getByRole('checkbox', { name: 'Wednesday 20 January' })).toBeInViewport();
+});

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TimeRange } from '../utils/time-ranges';
 import { sessionEnded } from './session-slice';
 
-export type DeskViewMode = 'plan' | 'list';
+type DeskViewMode = 'plan' | 'list';
 
 /** What the Book tab remembers between launches. */
 interface BookingDefaultsState {

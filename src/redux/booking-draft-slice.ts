@@ -4,7 +4,7 @@ import { toggleItem } from '../utils/toggle-item';
 import { floorSelected, locationSelected, timeWindowSelected } from './booking-defaults-slice';
 import { sessionEnded } from './session-slice';
 
-export interface NearbyColleague {
+interface NearbyColleague {
   name: string;
   deskId: string;
 }

@@ -7,6 +7,9 @@ export const spacing = {
   xxl: 32,
 };
 
+/** Between the controls above a plan, which leave it as much of the screen as they can. */
+export const CONTROL_GAP = 6;
+
 export const radius = {
   badge: 8,
   input: 12,

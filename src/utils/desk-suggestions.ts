@@ -7,7 +7,7 @@ export interface DeskSuggestion {
     'nearColleague' | 'favorite' | 'mostBooked' | 'nearMostBooked' | 'nearFavorite' | 'available';
 }
 
-export interface SuggestionCriteria {
+interface SuggestionCriteria {
   desks: FloorDesk[];
   /** The free desks that pass the filters. */
   candidates: FloorDesk[];

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { toneColors, type Tone } from '../../themes/colors';
 import { radius, spacing } from '../../themes/dimensions';
 import { useColors } from '../../themes/theme';
 import { Typography } from '../typography/Typography';
 
-const CIRCLE_SIZE = 88;
-const ICON_SIZE = 40;
+const REGULAR_ICON = { size: 40, padding: spacing.xl };
+const COMPACT_ICON = { size: 28, padding: spacing.lg };
 
 export interface StatusMessageProps {
   icon: LucideIcon;
@@ -28,11 +29,12 @@ export function StatusMessage({
 }: StatusMessageProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  const { size, padding } = useIsShortWindow() ? COMPACT_ICON : REGULAR_ICON;
 
   return (
     <View style={styles.message}>
-      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
-        <Icon size={ICON_SIZE} strokeWidth={1.75} color={colors[foreground]} />
+      <View style={[styles.circle, { padding, backgroundColor: colors[background] }]}>
+        <Icon size={size} strokeWidth={1.75} color={colors[foreground]} />
       </View>
       <Typography role="heading" variant="title" align="center">
         {title}
@@ -48,11 +50,7 @@ export function StatusMessage({
 const styles = StyleSheet.create({
   message: { gap: spacing.sm },
   circle: {
-    width: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
     alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
     marginBottom: spacing.md,
     borderRadius: radius.pill,
   },

@@ -9,6 +9,8 @@ import { formatDate } from '../../utils/date-formats';
 import { Touchable } from '../buttons/Touchable';
 import { Typography } from '../typography/Typography';
 
+export const DATE_CELL_SIZE = { width: 46, height: 48 };
+
 interface DateCellProps {
   day: BookingDay;
   role: 'checkbox' | 'radio';
@@ -75,10 +77,11 @@ export function DateCell({ day, role, isSelected, onPress }: DateCellProps): Rea
 const useStyles = createThemedStyles(colors => ({
   cell: {
     alignItems: 'center',
-    minWidth: 46,
+    justifyContent: 'center',
+    minWidth: DATE_CELL_SIZE.width,
+    minHeight: DATE_CELL_SIZE.height,
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.card,
+    borderRadius: radius.input,
   },
   open: { backgroundColor: colors.surface },
   selected: { backgroundColor: colors.primary },

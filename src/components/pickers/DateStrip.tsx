@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { spacing } from '../../themes/dimensions';
+import { CONTROL_GAP, spacing } from '../../themes/dimensions';
 import type { BookingDay } from '../../utils/booking-days';
-import { DateCell } from './DateCell';
+import { DATE_CELL_SIZE, DateCell } from './DateCell';
 
 // Covers the default horizon in the first render.
 const INITIAL_DAY_COUNT = 15;
+const CELL_STRIDE = DATE_CELL_SIZE.width + CONTROL_GAP;
 
 interface DateStripProps {
   days: BookingDay[];
@@ -21,8 +22,22 @@ export function DateStrip({
   role,
   onPressDate,
 }: DateStripProps): ReactElement {
+  const listRef = useRef<FlatList<BookingDay>>(null);
+  const scrollOffset = useRef(0);
+  const [width, setWidth] = useState(0);
+  const selectionOffset = days.findIndex(day => day.date === selectedDates[0]) * CELL_STRIDE;
+
+  // The app can select a day that is out of view, such as a colleague's day or one after a closure.
+  useEffect(() => {
+    const left = selectionOffset - scrollOffset.current;
+    if (width > 0 && (left < 0 || left + CELL_STRIDE > width)) {
+      listRef.current?.scrollToOffset({ offset: Math.max(0, selectionOffset - CELL_STRIDE) });
+    }
+  }, [selectionOffset, width]);
+
   return (
     <FlatList
+      ref={listRef}
       horizontal
       data={days}
       initialNumToRender={INITIAL_DAY_COUNT}
@@ -36,6 +51,10 @@ export function DateStrip({
           onPress={() => onPressDate(day.date)}
         />
       )}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.x;
+      }}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
@@ -45,5 +64,5 @@ export function DateStrip({
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 6, paddingHorizontal: spacing.lg },
+  content: { gap: CONTROL_GAP, paddingHorizontal: spacing.lg },
 });

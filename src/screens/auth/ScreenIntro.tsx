@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StatusMessage, type StatusMessageProps } from '../../components/feedback/StatusMessage';
 import { Typography } from '../../components/typography/Typography';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../themes/dimensions';
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface ScreenIntroProps extends StatusMessageProps {
   /** Shown in bold below `description`. */
@@ -17,8 +16,7 @@ export function ScreenIntro({
   email,
   ...messageProps
 }: ScreenIntroProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const marginTop = height < MIN_TALL_WINDOW_HEIGHT ? spacing.sm : 2 * spacing.xl;
+  const marginTop = useIsShortWindow() ? spacing.sm : 2 * spacing.xl;
 
   return (
     <View style={{ marginTop, marginBottom: spacing.sm }}>

@@ -32,7 +32,7 @@ export function BookingFields({ booking, today }: BookingFieldsProps): ReactElem
       <ListRow
         icon={MapPin}
         title={`${booking.locationName}, ${booking.floorName}`}
-        value={booking.city}
+        subtitle={booking.city}
       />
       {checkedInAt !== null && (
         <ListRow

@@ -46,7 +46,11 @@ export function SelectionSummary({
         {formatDateList(dates)} · {formatTimeRange(timeWindow)}
       </Typography>
       {note !== '' && (
-        <Typography variant="caption" color={hasWarning ? 'danger' : 'textMuted'} numberOfLines={2}>
+        <Typography
+          variant="caption"
+          color={hasWarning ? 'danger' : 'textMuted'}
+          numberOfLines={hasWarning ? 2 : 1}
+        >
           {note}
         </Typography>
       )}

@@ -82,6 +82,6 @@ function listSearchTexts(desk: FloorDesk): string[] {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   banner: { marginBottom: spacing.sm },
 });

@@ -78,7 +78,7 @@ export function DeskPlan({
 
 const styles = StyleSheet.create({
   plan: { marginHorizontal: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   hidden: { opacity: 0, pointerEvents: 'none' },
   // The legend fills the strip beside the tab bar's raised button.
   legend: {

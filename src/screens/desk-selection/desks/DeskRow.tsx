@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { PinIcon } from '../../../components/floor-plan/PinIcon';
 import { Typography } from '../../../components/typography/Typography';
-import { radius, spacing } from '../../../themes/dimensions';
+import { radius, sizes, spacing } from '../../../themes/dimensions';
 import { createThemedStyles } from '../../../themes/theme';
 import type { FloorDesk } from '../../../types/floor-desk';
 import type { TimeRange } from '../../../utils/time-ranges';
@@ -45,7 +45,7 @@ export function DeskRow({ desk, timeWindow, isSelected, onPress }: DeskRowProps)
               <DeskStateBadge desk={desk} timeWindow={timeWindow} />
             </View>
             {details.length > 0 && (
-              <Typography variant="detail" color="textMuted">
+              <Typography variant="detail" color="textMuted" numberOfLines={1}>
                 {details.join(' · ')}
               </Typography>
             )}
@@ -53,15 +53,15 @@ export function DeskRow({ desk, timeWindow, isSelected, onPress }: DeskRowProps)
         </View>
         <FreeHoursBar desk={desk} />
       </Touchable>
-      <FavoriteDeskButton desk={desk} />
+      <View style={styles.favorite}>
+        <FavoriteDeskButton desk={desk} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     marginBottom: spacing.sm,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -69,7 +69,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selectedCard: { borderColor: colors.primary },
-  body: { flex: 1, gap: spacing.sm, paddingLeft: spacing.md, paddingVertical: spacing.md },
+  body: { gap: spacing.sm, padding: spacing.md },
+  favorite: { position: 'absolute', top: 2, right: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   titleRow: {
@@ -78,5 +79,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    paddingRight: sizes.touchTarget - spacing.md,
   },
 }));

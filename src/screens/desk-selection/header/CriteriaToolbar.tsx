@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { usePlatform } from '../../../platform/platform-context';
 import { viewModeSelected } from '../../../redux/booking-defaults-slice';
 import { useClientState } from '../../../redux/store';
-import { spacing } from '../../../themes/dimensions';
+import { CONTROL_GAP, spacing } from '../../../themes/dimensions';
 import type { FloorDesk } from '../../../types/floor-desk';
 import type { BookingCriteria } from '../useBookingSchedule';
 import { AmenityFilter } from './AmenityFilter';
@@ -17,7 +17,6 @@ import { FloorSelector } from './FloorSelector';
 import { TimeSelector } from './TimeSelector';
 
 const MIN_WIDTH_FOR_CHEVRONS = 370;
-const CONTROL_GAP = 6;
 
 interface CriteriaToolbarProps {
   criteria: BookingCriteria;
@@ -60,7 +59,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: CONTROL_GAP,
     paddingRight: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: CONTROL_GAP,
+    paddingBottom: spacing.xs,
   },
   chips: { gap: CONTROL_GAP, paddingLeft: spacing.lg },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Typography } from '../../../components/typography/Typography';
-import { sizes, spacing } from '../../../themes/dimensions';
+import { CONTROL_GAP, sizes, spacing } from '../../../themes/dimensions';
 import { useColors } from '../../../themes/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 import type { Schema } from '../../../types/api';
@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingTop: 2,
+    paddingBottom: CONTROL_GAP,
   },
   button: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -7,7 +7,7 @@ import { radius, sizes, spacing } from '../../../themes/dimensions';
 import { useColors } from '../../../themes/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 
-export const BANNER_HEIGHT = 64;
+export const BANNER_HEIGHT = 56;
 
 interface ActionBannerProps {
   tone: Tone;
