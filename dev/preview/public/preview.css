@@ -19,6 +19,11 @@ body {
   overflow: clip;
 }
 
+/* Focus in a sheet that is still rising would otherwise scroll its container. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

@@ -2,6 +2,7 @@ import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/re
 import { checkReachability, checkReachabilityAfterRequest } from '../connectivity/reachability';
 import { TransportError } from '../http/http-errors';
 import { showRetryToast } from '../toast/retry-toast';
+import { ACTION_DURATION_MS } from '../toast/toast';
 
 /** After the phone's clock is set back, data would count as fresh until the clock caught up. */
 function getRefetchPolicy({ state }: Pick<Query, 'state'>): true | 'always' {
@@ -9,10 +10,11 @@ function getRefetchPolicy({ state }: Pick<Query, 'state'>): true | 'always' {
 }
 
 export function createQueryClient(): QueryClient {
+  let mutationRetryExpiresAtMs = 0;
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: handleQueryError }),
     mutationCache: new MutationCache({
-      onSettled: (_data, error) => checkReachabilityAfterRequest(error),
+      onSettled: (_data, error) => handleMutationSettled(error),
     }),
     defaultOptions: {
       queries: {
@@ -26,9 +28,17 @@ export function createQueryClient(): QueryClient {
     },
   });
 
-  function handleQueryError(error: Error): void {
+  function handleMutationSettled(error: Error | null): void {
     checkReachabilityAfterRequest(error);
     if (error instanceof TransportError) {
+      mutationRetryExpiresAtMs = Date.now() + ACTION_DURATION_MS;
+    }
+  }
+
+  function handleQueryError(error: Error): void {
+    checkReachabilityAfterRequest(error);
+    // One toast shows at a time, and a failed mutation's Retry takes priority over a refetch.
+    if (error instanceof TransportError && Date.now() >= mutationRetryExpiresAtMs) {
       showRetryToast(error, refetchActiveQueries);
     }
   }

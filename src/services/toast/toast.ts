@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const MESSAGE_DURATION_MS = 4_000;
-const ACTION_DURATION_MS = 10_000;
+export const ACTION_DURATION_MS = 10_000;
 
 export type ToastType = 'success' | 'error' | 'info';
 

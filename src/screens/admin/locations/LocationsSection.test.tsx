@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi, type FakeApi } from '../../../../dev/fake-api/fake-api';
 import { addBooking } from '../../../../test/builders';
 import { createEditorApi, EMPTY_POINT } from '../../../../test/floor-editor';
-import { enterText, pressButton, pressControl } from '../../../../test/interactions';
+import { advanceTime, enterText, pressButton, pressControl } from '../../../../test/interactions';
 import { layOutPlan, tapPlan } from '../../../../test/plan-interactions';
 import { renderApp } from '../../../../test/render-app';
 
@@ -85,6 +85,18 @@ describe('a location', () => {
     await pressButton(buttonName);
 
     expect(screen.getAllByText('Bristol')).toHaveLength(1);
+  });
+
+  it('is added by Retry although the refetch after its failure failed too', async () => {
+    const { api } = await renderCompletedLocationForm();
+    Object.assign(api.switches, { failure: 'server', delayMs: 100 });
+    await pressButton('Save');
+    await advanceTime(500);
+    Object.assign(api.switches, { failure: 'none', delayMs: 0 });
+
+    await pressButton('Retry');
+
+    expect(api.state.locations.at(-1)?.name).toBe('Harbour Point');
   });
 
   it('is added beside the one that was added before it', async () => {
