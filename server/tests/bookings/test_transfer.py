@@ -29,6 +29,13 @@ def test_booking_moves_to_the_colleagues_list(
     assert [item["deskLabel"] for item in list_own_bookings(colleague_client)] == ["A-01"]
 
 
+def test_booking_gets_a_new_group(employee_client, colleague_client, colleague, booking):
+    post_transfer(employee_client, booking.id, colleague)
+
+    [item] = list_own_bookings(colleague_client)
+    assert item["groupId"] != str(booking.group_id)
+
+
 def test_colleague_can_cancel_the_booking(employee_client, colleague_client, colleague, booking):
     post_transfer(employee_client, booking.id, colleague)
 
