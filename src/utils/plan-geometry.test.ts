@@ -43,6 +43,13 @@ it('keeps the focal point still while zooming', () => {
   expect(zoomAbout(FITTED, zoom, buildLayout())).toEqual({ scale: 2, x: -100, y: -250 });
 });
 
+it('keeps the edge of a plan that is smaller than its frame still while zooming', () => {
+  const layout = buildLayout({ viewport: { width: 400, height: 650 } });
+  const zoom = { position: { x: 0, y: 150 }, factor: 1.25 };
+
+  expect(zoomAbout({ scale: 1, x: 0, y: 150 }, zoom, layout).y).toBe(150);
+});
+
 it.each([
   [9, 5],
   [0.2, 1],

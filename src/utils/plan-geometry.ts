@@ -82,20 +82,22 @@ export function isWithinBounds({ x, y }: Point, size: Size, margin: number): boo
   return x >= -margin && y >= -margin && x <= size.width + margin && y <= size.height + margin;
 }
 
-/** The range of the plan's position on each axis. A plan smaller than its frame is centred. */
+/**
+ * The range of the plan's position on each axis. The margins that centre the plan at 1× stay
+ * available at every scale, so that no zoom has to move the point under the user's fingers.
+ */
 export function getPanBounds(
   scale: number,
   { frame, plan, bottomInset }: PlanLayout,
 ): Record<keyof Point, [min: number, max: number]> {
   'worklet';
-  const freeWidth = frame.width - plan.width * scale;
-  const freeHeight = frame.height - plan.height * scale;
-  const maxX = frame.x + Math.max(0, freeWidth / 2);
-  const maxY = frame.y + Math.max(0, freeHeight / 2);
-  return {
-    x: [Math.min(maxX, frame.x + freeWidth), maxX],
-    y: [Math.min(maxY, frame.y + freeHeight - bottomInset), maxY],
-  };
+  const marginX = Math.max(0, (frame.width - plan.width) / 2);
+  const marginY = Math.max(0, (frame.height - plan.height) / 2);
+  const minX = frame.x + frame.width - marginX - plan.width * scale;
+  const minY = frame.y + frame.height - Math.max(marginY, bottomInset) - plan.height * scale;
+  const maxX = frame.x + marginX;
+  const maxY = frame.y + marginY;
+  return { x: [Math.min(minX, maxX), maxX], y: [Math.min(minY, maxY), maxY] };
 }
 
 export function clampTransform({ scale, x, y }: PlanTransform, layout: PlanLayout): PlanTransform {
