@@ -12,13 +12,12 @@ import { keyValueStore, tokenStore } from './stand-ins/stores';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 
-function uses24HourClock(): boolean {
-  return !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12;
-}
-
 export function createPreviewPlatform(httpAdapter: Platform['httpAdapter']): Platform {
   const apiUrl = new URLSearchParams(location.search).get('apiUrl') ?? DEFAULT_API_URL;
   const httpClient = axios.create({ baseURL: apiUrl, adapter: httpAdapter });
+  const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
+    hour: 'numeric',
+  }).resolvedOptions();
 
   return {
     config: { apiUrl, appVersion: version },
@@ -42,6 +41,6 @@ export function createPreviewPlatform(httpAdapter: Platform['httpAdapter']): Pla
     openSystemSettings: () => console.info('A phone opens its system settings here.'),
     reportError: error => console.error(error),
     setAppearance() {},
-    uses24HourClock,
+    uses24HourClock: () => !hour12,
   };
 }

@@ -3,13 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
-import { uses24HourClock } from 'react-native-localize';
 import { version } from '../../../package.json';
 import type { Platform } from '../platform';
 import { DateTimePicker } from './DateTimePicker';
 import { QrScanner } from './QrScanner';
 import { parseBuildVariables } from './build-variables';
 import { useCameraAccess } from './camera-access';
+import { createClockFormatGetter } from './clock-format';
 import { createConnectivity } from './connectivity';
 import { startCrashReporter } from './crash-reporter';
 import { deepLinks } from './deep-links';
@@ -48,6 +48,6 @@ export function createNativePlatform(): Platform {
     reportError: error => captureException(error),
     setAppearance: appearance =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
-    uses24HourClock,
+    uses24HourClock: createClockFormatGetter(),
   };
 }
