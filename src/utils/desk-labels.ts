@@ -21,8 +21,9 @@ export function isLabelUsed(label: string, desks: LabelledDesk[]): boolean {
 
 /** Counts up from `startLabel` to the first label that none of `desks` has. */
 export function findUnusedLabel(startLabel: string, desks: LabelledDesk[]): string {
+  const usedLabels = new Set(desks.map(desk => desk.label.toLowerCase()));
   let label = startLabel;
-  while (isLabelUsed(label, desks)) {
+  while (usedLabels.has(label.toLowerCase())) {
     label = incrementLabel(label);
   }
   return label;

@@ -8,10 +8,9 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import { t } from '../../../i18n/i18n';
 import { useClientState } from '../../../redux/store';
 import { spacing } from '../../../themes/dimensions';
-import type { FloorDesk } from '../../../types/floor-desk';
-import { hasAmenities, matchesSearch } from '../../../utils/desk-filters';
-import { listAmenityLabels } from '../amenity-labels';
+import { hasAmenities } from '../../../utils/desk-filters';
 import { DeskRow } from './DeskRow';
+import { searchDesks } from './desk-search';
 import type { DeskViewProps } from './desk-view-props';
 
 export function DeskList({
@@ -26,10 +25,7 @@ export function DeskList({
   const amenities = useClientState(state => state.bookingDraft.amenities);
   const [search, setSearch] = useState('');
   const matchingDesks = useMemo(
-    () =>
-      desks.filter(
-        desk => hasAmenities(desk, amenities) && matchesSearch(listSearchTexts(desk), search),
-      ),
+    () => searchDesks(desks, search).filter(desk => hasAmenities(desk, amenities)),
     [desks, amenities, search],
   );
 
@@ -71,14 +67,6 @@ export function DeskList({
       )}
     </>
   );
-}
-
-function listSearchTexts(desk: FloorDesk): string[] {
-  return [
-    t('common.deskName', { label: desk.label }),
-    ...desk.colleagueNames,
-    ...listAmenityLabels(desk.amenities),
-  ];
 }
 
 const styles = StyleSheet.create({
