@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { admin, colleague, employee } from '../support/accounts';
-import { bookDeskByApi, tapButton, tapDesk } from '../support/book-screen';
+import { bookDeskByApi, tapButton } from '../support/book-screen';
 import { openFirstBooking } from '../support/own-bookings';
 import { test } from '../support/screenshot-fixtures';
 
@@ -49,7 +49,8 @@ test('nothing to book', async ({ page, openApp, employeeApi, captureScreenshot }
 
 test('a selected desk is taken', async ({ page, openApp, createApi, captureScreenshot }) => {
   await openApp(employee);
-  await tapDesk(page, 'A-02');
+  await tapButton(page, 'Show as a list');
+  await page.getByRole('checkbox', { name: 'Desk A-02' }).tap();
   await bookDeskByApi(await createApi(colleague), 'A-02');
   await page.getByRole('checkbox', { name: 'Tuesday 12 January' }).tap();
   await page.getByRole('checkbox', { name: 'Monday 11 January' }).tap();
@@ -62,7 +63,6 @@ test('a selected desk is taken', async ({ page, openApp, createApi, captureScree
   await captureScreenshot('book-refused');
 
   await tapButton(page, 'Pick another desk');
-  await tapButton(page, 'Show as a list');
   await page.getByLabel('Find a desk').fill('zzz');
   await captureScreenshot('book-list-no-match');
 });

@@ -22,5 +22,12 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 2;
-/** For text in a control of fixed size, such as a tab or an avatar. */
+/** For text in a control of fixed size, or in an area that does not scroll. */
 export const MAX_COMPACT_FONT_SCALE = 1.2;
+
+const MAX_FONT_SIZE = 34;
+
+/** Headings grow less than body text, as they do in the system's own apps. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / textStyles[variant].fontSize);
+}

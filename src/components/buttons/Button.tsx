@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import type { ColorName } from '../../themes/colors';
 import { radius, sizes, spacing } from '../../themes/dimensions';
 import { useColors } from '../../themes/theme';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../typography/Typography';
 import { Touchable } from './Touchable';
 
@@ -64,6 +65,7 @@ export function Button({
           variant={size === 'large' ? 'bodyStrong' : 'labelStrong'}
           color={color}
           align="center"
+          maxFontSizeMultiplier={size === 'large' ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE}
           style={styles.label}
         >
           {label}

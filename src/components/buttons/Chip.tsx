@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, sizes, spacing } from '../../themes/dimensions';
 import { createThemedStyles, useColors } from '../../themes/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../typography/Typography';
 import { Touchable } from './Touchable';
 
@@ -47,7 +48,13 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
       {leadingIcon && renderIcon(leadingIcon)}
-      <Typography variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Typography
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Typography>
       {trailingIcon && renderIcon(trailingIcon)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sizes, spacing } from '../../themes/dimensions';
 import { createThemedStyles, useColors } from '../../themes/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../typography/Typography';
 
 export function OfflineBanner(): ReactElement {
@@ -14,7 +15,12 @@ export function OfflineBanner(): ReactElement {
   return (
     <View style={styles.banner}>
       <WifiOff size={sizes.iconSmall} color={colors.warning} />
-      <Typography variant="label" color="warning" style={styles.label}>
+      <Typography
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="label"
+        color="warning"
+        style={styles.label}
+      >
         {t('common.offlineBanner')}
       </Typography>
     </View>

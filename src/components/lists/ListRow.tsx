@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../../themes/colors';
 import { sizes, spacing } from '../../themes/dimensions';
 import { useColors } from '../../themes/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { Touchable } from '../buttons/Touchable';
 import { Typography } from '../typography/Typography';
 
@@ -37,6 +38,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
 
   const content = (
     <View style={[styles.row, isDisabled && styles.disabled]}>
@@ -51,8 +53,13 @@ export function ListRow({
             {subtitle}
           </Typography>
         )}
+        {value !== undefined && hasLargeText && (
+          <Typography variant="detail" color="textMuted">
+            {value}
+          </Typography>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Typography variant="detail" color="textMuted" align="right" style={styles.value}>
           {value}
         </Typography>

@@ -36,7 +36,12 @@ export function TimeSlotList({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.column}>
-      <Typography variant="detail" color="textMuted" align="center">
+      <Typography
+        variant="detail"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Typography>
       <ScrollView

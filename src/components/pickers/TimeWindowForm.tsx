@@ -99,6 +99,6 @@ export function TimeWindowForm({
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', gap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   lists: { flexDirection: 'row', flexShrink: 1, gap: spacing.lg, height: 248 },
 });

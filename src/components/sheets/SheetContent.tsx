@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../themes/dimensions';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../typography/Typography';
 
 // The handle, and a strip of backdrop to tap.
@@ -35,11 +36,15 @@ export function SheetContent({
     <View style={[styles.content, { maxHeight, paddingBottom }]}>
       {title !== undefined && (
         <View>
-          <Typography role="heading" variant="title">
+          <Typography maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} role="heading" variant="title">
             {title}
           </Typography>
           {subtitle !== undefined && (
-            <Typography variant="detail" color="textMuted">
+            <Typography
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="detail"
+              color="textMuted"
+            >
               {subtitle}
             </Typography>
           )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../../themes/colors';
 import { useColors } from '../../themes/theme';
-import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../../themes/typography';
+import { getMaxFontScale, textStyles, type TextVariant } from '../../themes/typography';
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +21,7 @@ export function Typography({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -10,6 +10,7 @@ import { useBookingTextValues } from '../../hooks/useBookingTextValues';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useBooking } from '../../hooks/useOwnBookings';
 import { spacing } from '../../themes/dimensions';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import type { Schema } from '../../types/api';
 import { RecipientList } from './transfer/RecipientList';
 import { TransferDialog } from './transfer/TransferDialog';
@@ -34,7 +35,7 @@ export function BookingTransferScreen({
       <ScreenHeader title={t('bookings.transfer.action')} />
       <View style={styles.search}>
         {booking && (
-          <Typography color="textMuted">
+          <Typography maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color="textMuted">
             {t('bookings.transfer.prompt', getTextValues(booking))}
           </Typography>
         )}

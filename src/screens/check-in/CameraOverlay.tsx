@@ -7,6 +7,7 @@ import { Typography } from '../../components/typography/Typography';
 import { useBookingTextValues } from '../../hooks/useBookingTextValues';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../themes/dimensions';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { ScanFrame } from './ScanFrame';
 import { ScanNotice } from './ScanNotice';
 import type { DeskScan } from './useDeskScan';
@@ -31,10 +32,15 @@ export function CameraOverlay({ scan, onManualEntry }: CameraOverlayProps): Reac
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.prompt}>
-        <Typography role="heading" variant="title" align="center">
+        <Typography
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          role="heading"
+          variant="title"
+          align="center"
+        >
           {values ? t('checkIn.scanner.bookingTitle', values) : t('checkIn.scanner.title')}
         </Typography>
-        <Typography variant="label" align="center">
+        <Typography maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="label" align="center">
           {values ? t('checkIn.scanner.bookingHint', values) : t('checkIn.scanner.hint')}
         </Typography>
       </View>

@@ -7,6 +7,7 @@ import { useSettings } from '../../../hooks/useSettings';
 import { useTimeFormats } from '../../../hooks/useTimeFormats';
 import { sizes, spacing } from '../../../themes/dimensions';
 import { useColors } from '../../../themes/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 import type { TimeRange } from '../../../utils/time-ranges';
 import { convertMinutesToTime, convertTimeToMinutes } from '../../../utils/times-of-day';
 
@@ -32,7 +33,12 @@ export function CheckInHint({
   return (
     <View style={styles.hint}>
       <ScanLine size={sizes.icon} color={colors.textMuted} />
-      <Typography variant="detail" color="textMuted" style={styles.text}>
+      <Typography
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="detail"
+        color="textMuted"
+        style={styles.text}
+      >
         {t('deskSelection.confirmation.checkInHint', { count: bookingCount, time })}
       </Typography>
     </View>

@@ -5,6 +5,7 @@ import { Typography } from '../../../components/typography/Typography';
 import { AMENITIES } from '../../../constants/amenities';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimeFormats } from '../../../hooks/useTimeFormats';
+import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 import type { FloorDesk } from '../../../types/floor-desk';
 import { formatDateList } from '../../../utils/date-lists';
 import { isUnavailable } from '../../../utils/desk-filters';
@@ -41,12 +42,20 @@ export function SelectionSummary({
 
   return (
     <View style={styles.summary}>
-      <Typography variant="bodyStrong">{title}</Typography>
-      <Typography variant="detail" color="textMuted" numberOfLines={2}>
+      <Typography maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="bodyStrong">
+        {title}
+      </Typography>
+      <Typography
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="detail"
+        color="textMuted"
+        numberOfLines={2}
+      >
         {formatDateList(dates)} · {formatTimeRange(timeWindow)}
       </Typography>
       {note !== '' && (
         <Typography
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           variant="caption"
           color={hasWarning ? 'danger' : 'textMuted'}
           numberOfLines={hasWarning ? 2 : 1}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { usePlatform } from '../../../platform/platform-context';
+import { useTimeFormats } from '../../../hooks/useTimeFormats';
 import { viewModeSelected } from '../../../redux/booking-defaults-slice';
 import { useClientState } from '../../../redux/store';
 import { CONTROL_GAP, spacing } from '../../../themes/dimensions';
@@ -17,6 +17,7 @@ import { FloorSelector } from './FloorSelector';
 import { TimeSelector } from './TimeSelector';
 
 const MIN_WIDTH_FOR_CHEVRONS = 370;
+const MAX_HOURS_LENGTH_FOR_CHEVRONS = 13;
 
 interface CriteriaToolbarProps {
   criteria: BookingCriteria;
@@ -26,9 +27,11 @@ interface CriteriaToolbarProps {
 export function CriteriaToolbar({ criteria, desks }: CriteriaToolbarProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { width } = useWindowDimensions();
-  const hasShortTimes = usePlatform().uses24HourClock();
-  const chevron = hasShortTimes && width >= MIN_WIDTH_FOR_CHEVRONS ? ChevronDown : undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const hours = useTimeFormats().formatTimeRange(criteria.timeWindow);
+  const hasRoomForChevrons =
+    width / fontScale >= MIN_WIDTH_FOR_CHEVRONS && hours.length <= MAX_HOURS_LENGTH_FOR_CHEVRONS;
+  const chevron = hasRoomForChevrons ? ChevronDown : undefined;
   const viewMode = useClientState(state => state.bookingDefaults.viewMode);
   const otherViewMode = viewMode === 'plan' ? 'list' : 'plan';
 

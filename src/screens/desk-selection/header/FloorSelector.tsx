@@ -7,6 +7,7 @@ import { useDispatch } from 'react-redux';
 import { Chip } from '../../../components/buttons/Chip';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { floorSelected } from '../../../redux/booking-defaults-slice';
+import { MAX_COMPACT_FONT_SCALE } from '../../../themes/typography';
 import type { BookingCriteria } from '../useBookingSchedule';
 
 // A long name must leave the time window in view.
@@ -24,7 +25,9 @@ export function FloorSelector({
 }: FloorSelectorProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const maxWidth = Math.max(SHORT_NAME_WIDTH, useWindowDimensions().width - OTHER_CONTROLS_WIDTH);
+  const { width, fontScale } = useWindowDimensions();
+  const shortNameWidth = SHORT_NAME_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  const maxWidth = Math.max(shortNameWidth, width - OTHER_CONTROLS_WIDTH);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectFloor(floorId: string): void {

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: 2,
+    paddingTop: spacing.xs,
     paddingBottom: CONTROL_GAP,
   },
   button: { flex: 1 },
