@@ -7,6 +7,8 @@ import { registerPreview } from './register-preview';
 
 const { adapter, state, switches } = createFakeApi();
 addSampleBookings(state);
+// Plan images bypass the adapter and come from Metro, which also serves this page.
+const platform = createPreviewPlatform(location.origin, adapter);
 
 registerPreview(
   <>
@@ -14,6 +16,6 @@ registerPreview(
       initialSwitches={switches}
       onChange={changes => Object.assign(switches, changes)}
     />
-    <App platform={createPreviewPlatform(adapter)} />
+    <App platform={platform} />
   </>,
 );

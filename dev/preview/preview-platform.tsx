@@ -10,10 +10,10 @@ import { downloadFile, filePicker } from './stand-ins/files';
 import { notifications } from './stand-ins/notifications';
 import { keyValueStore, tokenStore } from './stand-ins/stores';
 
-const DEFAULT_API_URL = 'http://127.0.0.1:8000';
-
-export function createPreviewPlatform(httpAdapter: Platform['httpAdapter']): Platform {
-  const apiUrl = new URLSearchParams(location.search).get('apiUrl') ?? DEFAULT_API_URL;
+export function createPreviewPlatform(
+  apiUrl: string,
+  httpAdapter: Platform['httpAdapter'],
+): Platform {
   const httpClient = axios.create({ baseURL: apiUrl, adapter: httpAdapter });
   const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
     hour: 'numeric',
