@@ -31,7 +31,8 @@ export function DateStrip({
   useEffect(() => {
     const left = selectionOffset - scrollOffset.current;
     if (width > 0 && (left < 0 || left + CELL_STRIDE > width)) {
-      listRef.current?.scrollToOffset({ offset: Math.max(0, selectionOffset - CELL_STRIDE) });
+      const offset = Math.max(0, selectionOffset - CELL_STRIDE);
+      listRef.current?.scrollToOffset({ offset, animated: false });
     }
   }, [selectionOffset, width]);
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTimeFormats } from '../../hooks/useTimeFormats';
 import { radius, sizes, spacing } from '../../themes/dimensions';
 import { createThemedStyles } from '../../themes/theme';
@@ -27,12 +28,13 @@ export function TimeSlotList({
 }: TimeSlotListProps): ReactElement {
   const styles = useStyles();
   const { formatTime } = useTimeFormats();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffset = Math.max(0, slots.indexOf(value) - ROWS_ABOVE_SELECTION) * ROW_HEIGHT;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: scrollOffset });
-  }, [scrollOffset]);
+    scrollRef.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
+  }, [isMotionReduced, scrollOffset]);
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.column}>
