@@ -87,3 +87,17 @@ test.describe('with a 12-hour clock', () => {
     await captureScreenshot('12-hour-booking-detail');
   });
 });
+
+test('no colleagues to show', async ({ page, context, openApp, captureScreenshot }) => {
+  await page.route('**/colleagues/bookings?*', route =>
+    route.fulfill({ json: { items: [], nextCursor: null, totalCount: 0 } }),
+  );
+  await openApp(employee);
+  await tapButton(page, 'Who’s in');
+  await tapButton(page, 'Keep me hidden');
+  await captureScreenshot('colleagues-empty');
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Tuesday 12 January' }).tap();
+  await captureScreenshot('colleagues-offline');
+});
