@@ -39,7 +39,7 @@ const settings = {
     label: 'Email domain',
     placeholder: 'example.com',
     submit: 'Add',
-    sheetDescription: 'People with an address at this domain can register.',
+    sheetDescription: 'People at this domain can register.',
     fieldHint: 'Add each subdomain separately.',
     hint: 'Removing a domain keeps its existing accounts.',
     emptyHint: 'Nobody can register until you add a domain.',

@@ -12,7 +12,7 @@ export const floorEditor = {
   nextLabel: {
     title: 'Next label',
     change: 'Next label: {{label}}',
-    subtitle: 'New desks count up from here, like B-01, B-02, B-03.',
+    subtitle: 'New desks count up from this label.',
   },
   row: {
     start: 'Add a row',

@@ -40,6 +40,7 @@ export function FloorBookingList({ floorId, floorPicker }: FloorBookingListProps
   const items = pages.flatMap(page => page.items);
   // A cancelled booking leaves the list before its sheet has closed.
   const selectedBooking = items.find(({ id }) => id === pressedBooking?.id) ?? pressedBooking;
+  const hasAttendanceTiles = !search && (pages.length > 0 || bookings.isFetching);
   const emptyReason = debouncedSearch ? 'noMatch' : 'empty';
 
   const renderBooking = (booking: Schema<'FloorBooking'>): ReactElement => (
@@ -70,7 +71,7 @@ export function FloorBookingList({ floorId, floorPicker }: FloorBookingListProps
               value={search}
               onChangeText={setSearch}
             />
-            {!search && <AttendanceTiles attendance={pages.at(0)?.attendance} />}
+            {hasAttendanceTiles && <AttendanceTiles attendance={pages.at(0)?.attendance} />}
           </>
         }
         renderItem={renderBooking}

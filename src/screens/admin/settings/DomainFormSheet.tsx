@@ -34,6 +34,7 @@ export function DomainFormSheet({
       form={form}
       title={t('adminOffice.settings.domains.add')}
       subtitle={t('adminOffice.settings.domains.sheetDescription')}
+      footer={<Button label={t('adminOffice.settings.domains.submit')} onPress={submitForm} />}
       onClose={onClose}
     >
       <FormTextField
@@ -50,7 +51,6 @@ export function DomainFormSheet({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Button label={t('adminOffice.settings.domains.submit')} onPress={submitForm} />
     </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useAdminSettings } from '../../../hooks/useAdminSettings';
 import { SettingsForm } from './SettingsForm';
+import { SettingsSkeleton } from './SettingsSkeleton';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function SettingsScreen(): ReactElement {
     return (
       <Screen>
         <ScreenHeader title={t('adminOffice.settings.title')} />
-        <QueryFallback query={settings} />
+        <QueryFallback query={settings} skeleton={<SettingsSkeleton />} />
       </Screen>
     );
   }

@@ -26,7 +26,9 @@ export function QrLabel({ deskLabel, qrToken }: QrLabelProps): ReactElement {
     <ThemeContext value="light">
       <View style={styles.card}>
         <View style={styles.heading}>
-          <Logo size={sizes.iconLarge} />
+          <View>
+            <Logo size={sizes.iconLarge} />
+          </View>
           <Typography variant="title" style={styles.title}>
             {t('common.deskName', { label: deskLabel })}
           </Typography>
