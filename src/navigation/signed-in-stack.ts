@@ -7,7 +7,8 @@ import { bookingScreens } from './screen-groups/booking-screens';
 
 // No screen uses a modal presentation: on iOS it would cover the sheets and toasts.
 export const signedInStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // iOS 26 goes back on a swipe anywhere, which competes with panning a plan or dragging a desk.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: {
     Tabs: mainTabs,
     Colleagues: ColleaguesScreen,
