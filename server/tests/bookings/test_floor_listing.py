@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from pindesk.models import BookingStatus
@@ -18,6 +20,12 @@ def test_employee_cannot_list_a_floors_bookings(employee_client, floor):
     response = employee_client.get(f"/admin/floors/{floor.id}/bookings", params={"date": TODAY})
 
     assert response.status_code == 403
+
+
+def test_unknown_floor_is_not_found(admin_client):
+    response = admin_client.get(f"/admin/floors/{uuid4()}/bookings", params={"date": TODAY})
+
+    assert response.status_code == 404
 
 
 def test_bookings_are_listed_by_desk_with_their_owners(

@@ -14,7 +14,8 @@ from pindesk.bookings.admin.schemas import (
 from pindesk.bookings.conditions import has_status
 from pindesk.bookings.listing import BookingSortKey
 from pindesk.bookings.queries import SELECT_BOOKING_DETAILS, build_booking_response
-from pindesk.models import Booking, BookingStatus, Desk, OrganizationSettings, User
+from pindesk.errors import NotFoundError
+from pindesk.models import Booking, BookingStatus, Desk, Floor, OrganizationSettings, User
 from pindesk.pagination import PAGE_SIZE, decode_cursor, split_page
 from pindesk.text_search import contains_words
 
@@ -48,6 +49,9 @@ async def get_floor_booking_page(
     query: FloorBookingQuery,
     settings: OrganizationSettings,
 ) -> FloorBookingPage:
+    if await session.get(Floor, floor_id) is None:
+        raise NotFoundError(f"floor_id={floor_id} does not exist")
+
     is_on_floor_and_date = (Booking.floor_id == floor_id) & (Booking.date == query.date)
     statement = SELECT_FLOOR_BOOKINGS.where(
         is_on_floor_and_date, contains_words(SEARCHED_TEXT, search=query.search)
