@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import type { ColorName } from '../../themes/colors';
 import { radius, sizes, spacing } from '../../themes/dimensions';
 import { useColors } from '../../themes/theme';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../../themes/typography';
+import { MAX_COMPACT_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../typography/Typography';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
   danger: { foreground: 'danger', background: 'dangerTint' },
   link: { foreground: 'primaryText' },
 };
+
+// Larger labels would wrap, and pinned buttons would then hide the content above them.
+const MAX_FONT_SCALES = { large: 1.5, small: MAX_COMPACT_FONT_SCALE };
 
 interface ButtonProps {
   label: string;
@@ -65,7 +68,7 @@ export function Button({
           variant={size === 'large' ? 'bodyStrong' : 'labelStrong'}
           color={color}
           align="center"
-          maxFontSizeMultiplier={size === 'large' ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
           style={styles.label}
         >
           {label}

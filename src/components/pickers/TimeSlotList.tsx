@@ -30,11 +30,20 @@ export function TimeSlotList({
   const { formatTime } = useTimeFormats();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
+  const isLaidOut = useRef(false);
   const scrollOffset = Math.max(0, slots.indexOf(value) - ROWS_ABOVE_SELECTION) * ROW_HEIGHT;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
+    scrollRef.current?.scrollTo({
+      y: scrollOffset,
+      animated: isLaidOut.current && !isMotionReduced,
+    });
   }, [isMotionReduced, scrollOffset]);
+
+  function jumpToSelection(): void {
+    isLaidOut.current = true;
+    scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.column}>
@@ -46,13 +55,7 @@ export function TimeSlotList({
       >
         {label}
       </Typography>
-      <ScrollView
-        ref={scrollRef}
-        snapToInterval={ROW_HEIGHT}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollTo({ y: scrollOffset, animated: false })
-        }
-      >
+      <ScrollView ref={scrollRef} snapToInterval={ROW_HEIGHT} onContentSizeChange={jumpToSelection}>
         {slots.map(time => {
           const isSelected = time === value;
           const isDisabled = !enabledSlots.includes(time);
