@@ -6,6 +6,8 @@ from io import BytesIO
 from PIL import Image, ImageOps
 
 WEBP_QUALITY = 90
+# Encodes in under half the time of the default method, 4, for a slightly larger file.
+WEBP_METHOD = 2
 THUMBNAIL_SIZE = (240, 240)
 THUMBNAIL_MEDIA_TYPE = "image/webp"
 
@@ -28,7 +30,7 @@ def create_thumbnail(image: Image.Image) -> bytes:
 
 def encode_plan(image: Image.Image) -> EncodedPlan:
     output = BytesIO()
-    image.save(output, "WEBP", quality=WEBP_QUALITY)
+    image.save(output, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD)
     return EncodedPlan(
         content=output.getvalue(),
         media_type="image/webp",
