@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from pindesk.bookings.availability_schemas import FloorAvailability
 from pindesk.models import Amenity, BookingStatus
 from tests.bookings.api import get_availability, get_desk_availability, get_error
 from tests.defaults import TODAY, TOMORROW
@@ -95,6 +96,25 @@ def test_dates_with_free_desks_omit_a_full_date(
     response = get_availability(employee_client, floor_id=floor.id, dates=BOTH_DATES)
 
     assert response.json()["datesWithFreeDesks"] == ["2027-03-02"]
+
+
+def test_response_matches_its_declared_schema(
+    employee_client, employee, floor, desk, create_booking
+):
+    create_booking(desk=desk, user=employee)
+
+    body = get_availability(employee_client, floor_id=floor.id).json()
+
+    assert FloorAvailability.model_validate(body).model_dump(mode="json", by_alias=True) == body
+
+
+def test_desks_are_sorted_by_label(employee_client, floor, create_desk):
+    for label in ["B-01", "C-01", "A-01"]:
+        create_desk(label=label)
+
+    desks = get_availability(employee_client, floor_id=floor.id).json()["desks"]
+
+    assert [desk["label"] for desk in desks] == ["A-01", "B-01", "C-01"]
 
 
 def test_archived_desk_is_omitted(employee_client, floor, create_desk, clock):

@@ -1,77 +1,134 @@
-"""The state of every desk on a floor."""
+"""The state of every desk on a floor.
 
-from itertools import chain
+PostgreSQL builds the `FloorAvailability` JSON in one statement. Building an object per desk in
+Python would hold up the worker's other requests several times as long.
+"""
+
+from datetime import time
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    SQLColumnExpression,
+    Text,
+    any_,
+    bindparam,
+    case,
+    exists,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pindesk.bookings.availability_schemas import (
-    AvailabilityQuery,
-    DeskAvailability,
-    DeskState,
-    FloorAvailability,
-)
-from pindesk.bookings.desk_usage import load_floor_usage
+from pindesk.bookings.availability_schemas import AvailabilityQuery, DeskState
+from pindesk.bookings.conditions import IS_ACTIVE, overlaps_window
 from pindesk.bookings.rules import validate_end_after_start
+from pindesk.bookings.visibility import is_visible_colleague_of
 from pindesk.errors import NotFoundError
-from pindesk.models import Desk, Floor, OrganizationSettings
+from pindesk.models import Booking, Desk, Floor, OrganizationSettings, User
 
-SELECT_FLOOR_ID = select(Floor.id).where(
-    Floor.id == bindparam("floor_id"), Floor.archived_at.is_(None)
+FLOOR_ID = bindparam("floor_id", type_=Floor.id.type)
+USER_ID = bindparam("user_id", type_=User.id.type)
+DATES = bindparam("dates", type_=ARRAY(Date))
+
+
+def format_time_column(column: SQLColumnExpression[time]) -> ColumnElement[str]:
+    return func.left(func.text(column), len("HH:mm"))
+
+
+def aggregate_distinct(
+    value: SQLColumnExpression[object], *, condition: ColumnElement[bool]
+) -> ColumnElement[object]:
+    """Collect the distinct values of the matching rows into a sorted JSON array."""
+    values = func.json_agg(aggregate_order_by(value.distinct(), value)).filter(condition)
+    return func.coalesce(values, func.json_build_array())
+
+
+_is_current_desk = (Desk.floor_id == FLOOR_ID) & Desk.archived_at.is_(None)
+_is_booking_of_desk = (Booking.desk_id == Desk.id) & IS_ACTIVE
+# The desk implies the floor, but the floor's index finds all of the bookings in one scan.
+_is_on_selected_date = (Booking.floor_id == FLOOR_ID) & (Booking.date == any_(DATES))
+_is_in_window = overlaps_window(bindparam("start"), bindparam("end"))
+_is_own = _is_in_window & (Booking.user_id == USER_ID)
+
+_state = case(
+    (~Desk.enabled, DeskState.DISABLED.value),
+    (func.bool_or(_is_own), DeskState.MINE.value),
+    (func.bool_or(_is_in_window), DeskState.BOOKED.value),
+    else_=DeskState.FREE.value,
 )
-SELECT_DESKS = (
-    select(Desk.id, Desk.label, Desk.x, Desk.y, Desk.amenities, Desk.enabled)
-    .where(Desk.floor_id == bindparam("floor_id"), Desk.archived_at.is_(None))
-    .order_by(Desk.label)
+_hours = func.jsonb_build_object(
+    "start", format_time_column(Booking.start), "end", format_time_column(Booking.end)
+)
+_booked_ranges = aggregate_distinct(_hours, condition=Booking.id.is_not(None))
+_colleague_names = aggregate_distinct(User.name, condition=_is_in_window & User.id.is_not(None))
+_booking_ids = func.array_agg(aggregate_order_by(Booking.id, Booking.date, Booking.start))
+
+_desks = (
+    select(
+        Desk.id,
+        Desk.label,
+        Desk.x,
+        Desk.y,
+        Desk.amenities,
+        _state.label("state"),
+        _booked_ranges.label("bookedRanges"),
+        _booking_ids.filter(_is_own)[1].label("bookingId"),
+        _colleague_names.label("colleagueNames"),
+    )
+    .outerjoin_from(Desk, Booking, _is_booking_of_desk & _is_on_selected_date)
+    .outerjoin(User, (User.id == Booking.user_id) & is_visible_colleague_of(USER_ID))
+    .where(_is_current_desk)
+    .group_by(Desk.id)
+    .subquery()
+)
+_desk_list = select(_desks.table_valued()).order_by(_desks.c.label)
+
+_date = func.unnest(DATES).column_valued("selected_date")
+_is_booked_on_date = (
+    exists()
+    .where(_is_booking_of_desk, Booking.date == _date, _is_in_window)
+    .correlate_except(Booking)
+)
+_dates_with_free_desks = (
+    select(_date)
+    .where(exists().where(_is_current_desk, Desk.enabled, ~_is_booked_on_date))
+    .distinct()
+    .order_by(_date)
 )
 
+SELECT_AVAILABILITY_JSON = select(
+    func.json_build_object(
+        "desks",
+        func.array(_desk_list.scalar_subquery()),
+        "datesWithFreeDesks",
+        func.array(_dates_with_free_desks.scalar_subquery()),
+    ).cast(Text)
+).where(Floor.id == FLOOR_ID, Floor.archived_at.is_(None))
 
-def get_desk_state(*, is_enabled: bool, is_own: bool, is_booked: bool) -> DeskState:
-    if not is_enabled:
-        return DeskState.DISABLED
-    if is_own:
-        return DeskState.MINE
-    return DeskState.BOOKED if is_booked else DeskState.FREE
 
-
-async def get_floor_availability(
+async def load_availability_json(
     session: AsyncSession,
     *,
     floor_id: UUID,
     user_id: UUID,
     query: AvailabilityQuery,
     settings: OrganizationSettings,
-) -> FloorAvailability:
+) -> str:
     start, end = query.start or settings.open_time, query.end or settings.close_time
     validate_end_after_start(start=start, end=end)
-    connection = await session.connection()
-    desk_rows = (await connection.execute(SELECT_DESKS, {"floor_id": floor_id})).all()
-    if not desk_rows and await connection.scalar(SELECT_FLOOR_ID, {"floor_id": floor_id}) is None:
-        raise NotFoundError(f"floor_id={floor_id} does not exist")
-    usage = await load_floor_usage(
-        connection, floor_id=floor_id, user_id=user_id, dates=query.dates, start=start, end=end
+    availability_json = await session.scalar(
+        SELECT_AVAILABILITY_JSON,
+        {
+            "floor_id": floor_id,
+            "user_id": user_id,
+            "dates": query.dates,
+            "start": start,
+            "end": end,
+        },
     )
-
-    booked_desk_ids = set(chain.from_iterable(usage.desk_ids_by_date.values()))
-    desks = [
-        DeskAvailability(
-            id=desk_id,
-            label=label,
-            x=x,
-            y=y,
-            amenities=amenities,
-            state=get_desk_state(
-                is_enabled=is_enabled,
-                is_own=desk_id in usage.own_booking_ids_by_desk,
-                is_booked=desk_id in booked_desk_ids,
-            ),
-            booked_ranges=usage.ranges_by_desk[desk_id],
-            booking_id=usage.own_booking_ids_by_desk.get(desk_id),
-            colleague_names=sorted(usage.colleague_names_by_desk[desk_id]),
-        )
-        for desk_id, label, x, y, amenities, is_enabled in desk_rows
-    ]
-    enabled_desk_ids = {desk.id for desk in desks if desk.state != DeskState.DISABLED}
-    free_dates = {day for day in query.dates if enabled_desk_ids - usage.desk_ids_by_date[day]}
-    return FloorAvailability(desks=desks, dates_with_free_desks=sorted(free_dates))
+    if availability_json is None:
+        raise NotFoundError(f"floor_id={floor_id} does not exist")
+    return availability_json

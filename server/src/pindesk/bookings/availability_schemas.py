@@ -1,10 +1,8 @@
 import datetime as dt
-from dataclasses import dataclass
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, with_config
+from pydantic import Field
 
 from pindesk.bookings.schemas import MAX_DATES_PER_REQUEST
 from pindesk.models import Amenity
@@ -29,27 +27,20 @@ class TimeRange(Schema):
     end: str = Field(examples=["17:00"])
 
 
-# A response has hundreds of these, and a dataclass is five times cheaper to create than a Schema.
-@with_config(Schema.model_config)
-@dataclass
-class DeskAvailability:
+class DeskAvailability(Schema):
     id: UUID
     label: str
     x: float
     y: float
     amenities: list[Amenity]
     state: DeskState
-    booked_ranges: Annotated[
-        list[TimeRange],
-        Field(description="The distinct booked hours on the dates, inside the time window or not."),
-    ]
-    booking_id: Annotated[
-        UUID | None, Field(description="The caller's earliest booking in the selection.")
-    ]
-    colleague_names: Annotated[
-        list[str],
-        Field(description="Who else has booked the desk in the selection, if they have opted in."),
-    ]
+    booked_ranges: list[TimeRange] = Field(
+        description="The distinct booked hours on the dates, inside the time window or not."
+    )
+    booking_id: UUID | None = Field(description="The caller's earliest booking in the selection.")
+    colleague_names: list[str] = Field(
+        description="Who else has booked the desk in the selection, if they have opted in."
+    )
 
 
 class FloorAvailability(Schema):

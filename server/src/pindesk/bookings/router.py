@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from pindesk.auth.dependencies import ActiveUser, CurrentSettings
-from pindesk.bookings.availability import get_floor_availability
+from pindesk.bookings.availability import load_availability_json
 from pindesk.bookings.availability_schemas import AvailabilityQuery, FloorAvailability
 from pindesk.bookings.groups import create_booking_group
 from pindesk.bookings.listing import get_booking_page
@@ -22,18 +22,19 @@ from pindesk.pagination import Cursor
 router = APIRouter(tags=["bookings"])
 
 
-@router.get("/floors/{floor_id}/desks")
+@router.get("/floors/{floor_id}/desks", response_model=FloorAvailability)
 async def get_availability(
     floor_id: UUID,
     query: Annotated[AvailabilityQuery, Query()],
     user: ActiveUser,
     session: DatabaseSession,
     settings: CurrentSettings,
-) -> FloorAvailability:
+) -> Response:
     """A desk is free only if it is free on every date."""
-    return await get_floor_availability(
+    content = await load_availability_json(
         session, floor_id=floor_id, user_id=user.id, query=query, settings=settings
     )
+    return Response(content, media_type="application/json")
 
 
 @router.post("/bookings")
