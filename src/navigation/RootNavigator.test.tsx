@@ -91,3 +91,12 @@ it('explains an offline start when nothing is saved', async () => {
 
   expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
 });
+
+it('offers a single Retry when a server fault leaves the screen without data', async () => {
+  const api = createFakeApi();
+  api.switches.failure = 'server';
+
+  await renderApp({ api });
+
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});

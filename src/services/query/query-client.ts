@@ -35,10 +35,14 @@ export function createQueryClient(): QueryClient {
     }
   }
 
-  function handleQueryError(error: Error): void {
+  function handleQueryError(error: Error, { state }: Pick<Query<unknown, unknown>, 'state'>): void {
     checkReachabilityAfterRequest(error);
     // One toast shows at a time, and a failed mutation's Retry takes priority over a refetch.
-    if (error instanceof TransportError && Date.now() >= mutationRetryExpiresAtMs) {
+    if (!(error instanceof TransportError) || Date.now() < mutationRetryExpiresAtMs) {
+      return;
+    }
+    const isShownByScreen = error.reason === 'serverFault' && state.data === undefined;
+    if (!isShownByScreen) {
       showRetryToast(error, refetchActiveQueries);
     }
   }
