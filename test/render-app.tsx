@@ -8,6 +8,11 @@ import { createTestDevice, createTestPlatform, type TestDevice } from './test-pl
 
 const PERSIST_THROTTLE_MS = 2_000;
 
+interface Route {
+  name: string;
+  params?: object;
+}
+
 interface RenderOptions extends Partial<TestDevice> {
   /** Defaults to a new fake API: the sample floors in Europe/London, with no bookings. */
   api?: FakeApi;
@@ -16,7 +21,7 @@ interface RenderOptions extends Partial<TestDevice> {
   /** Defaults to 07:00 on Monday 1 March 2027, when London is on UTC. */
   now?: string;
   /** The screen to open after the start. */
-  route?: { name: string; params?: object };
+  route?: Route;
 }
 
 /** Starts the whole app on the fake API and a simulated phone, under fake timers. */
@@ -35,12 +40,10 @@ export async function renderApp({
   };
   const platform = createTestPlatform(device, api.adapter);
 
+  const unsubscribe = navigationRef.addListener('ready', () => route && openRoute(route));
   let view = render(<App platform={platform} />);
   await flushUpdates();
-  if (route) {
-    act(() => navigationRef.navigate(route.name, route.params));
-    await flushUpdates();
-  }
+  unsubscribe();
 
   async function setOnline(isOnline: boolean) {
     device.isOnline = isOnline;
@@ -58,4 +61,12 @@ export async function renderApp({
   }
 
   return { api, device, platform, restartApp, setOnline };
+}
+
+/** Opens `route`. My bookings replaces Book below it, because Book is slow to render. */
+function openRoute({ name, params }: Route) {
+  if (navigationRef.getCurrentRoute()?.name === 'Book') {
+    navigationRef.resetRoot({ routes: [{ name: 'Tabs', params: { screen: 'MyBookings' } }] });
+  }
+  navigationRef.navigate(name, params);
 }
