@@ -1,4 +1,4 @@
-"""The worked example of docs/insights.md."""
+"""The worked example of docs/administration.md."""
 
 import pytest
 

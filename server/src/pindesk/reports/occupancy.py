@@ -1,4 +1,4 @@
-"""Computes the occupancy report. docs/insights.md defines each figure."""
+"""Computes the occupancy report. docs/administration.md defines each figure."""
 
 from collections import Counter
 from collections.abc import Sequence
