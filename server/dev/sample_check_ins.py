@@ -36,7 +36,7 @@ async def check_in_sample_colleagues(session: AsyncSession, *, now: datetime) ->
 
 
 async def repeat_check_ins(context: AppContext) -> None:
-    while True:
+    while context.config.background_jobs_enabled:
         await asyncio.sleep(INTERVAL_SECONDS)
         try:
             async with context.session_factory.begin() as session:
