@@ -19,7 +19,7 @@ export function getPlanGeometry() {
   return { plan: { width, height }, transform: { x, y, scale } };
 }
 
-export function getViewportPosition(point: Point) {
+function getViewportPosition(point: Point) {
   const { transform, plan } = getPlanGeometry();
   return convertToViewport(point, transform, plan);
 }

@@ -3,7 +3,7 @@ import londonFloor2 from '../../dev/floor-plans/london-floor-2.json';
 import type { ApiClient } from './api-requests';
 import type { Point } from './gestures';
 
-export const TUESDAY = '2027-01-12';
+const TUESDAY = '2027-01-12';
 
 /** Where a desk of the first floor is on the screen, going by the plan image alone. */
 export async function getDeskPosition(page: Page, label: string): Promise<Point> {

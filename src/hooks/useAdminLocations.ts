@@ -17,7 +17,7 @@ import { locationsQuery } from './useLocations';
 type AdminLocation = Schema<'AdminLocation'>;
 type Floor = Schema<'Floor'>;
 
-export const adminLocationsQuery = queryOptions({
+const adminLocationsQuery = queryOptions({
   // The shared prefix makes an invalidation of the locations include this list.
   queryKey: [...locationsQuery.queryKey, 'admin'],
   queryFn: fetchAdminLocations,
