@@ -1,4 +1,5 @@
-// Builds the Hermes release bundle of each platform into build/, and checks its content and size.
+// Usage: bundle.mjs android|ios
+// Builds the platform's Hermes release bundle into build/, and checks its content and size.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
@@ -56,9 +57,8 @@ function checkBytecode(scriptPath, bundlePath) {
   assert(size <= MAX_BYTECODE_BYTES, `${bundlePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
 }
 
-for (const platform of ['android', 'ios']) {
-  const outputDirectory = `build/${platform}`;
-  buildBundle(platform, outputDirectory);
-  checkSources(`${outputDirectory}/main.map`);
-  checkBytecode(`${outputDirectory}/main.js`, `${outputDirectory}/main.jsbundle`);
-}
+const [platform] = process.argv.slice(2);
+const outputDirectory = `build/${platform}`;
+buildBundle(platform, outputDirectory);
+checkSources(`${outputDirectory}/main.map`);
+checkBytecode(`${outputDirectory}/main.js`, `${outputDirectory}/main.jsbundle`);
