@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker retains memory from each test file, and slows down as its heap grows.
+  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map(platform => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
