@@ -16,10 +16,14 @@ def decode_qr_codes(content):
     return sorted(code.text for image in images for code in zxingcpp.read_barcodes(image))
 
 
-def render_text_lines(desk_label):
+def render_page(desk_label):
     content = render_label_pdf([QrLabel(desk_label, "7KQ4M2XD9RTB5HWN", "Floor 2", "Zürich")])
     [page] = pypdfium2.PdfDocument(content)
-    return page.get_textpage().get_text_bounded().splitlines()
+    return page
+
+
+def render_text_lines(desk_label):
+    return render_page(desk_label).get_textpage().get_text_bounded().splitlines()
 
 
 def list_unprintable_names(client, *, floor):
@@ -53,6 +57,15 @@ def test_label_names_the_desk_and_groups_the_token():
 @pytest.mark.parametrize("label", NON_ASCII_LABELS)
 def test_non_ascii_label_is_printed_intact(label):
     assert render_text_lines(label)[0] == f"Desk {label}"
+
+
+@pytest.mark.parametrize("label", NON_ASCII_LABELS)
+def test_non_ascii_label_uses_only_embedded_fonts(label):
+    page = render_page(label)
+
+    fonts = [text.get_font() for text in page.get_objects([pypdfium2.raw.FPDF_PAGEOBJ_TEXT])]
+
+    assert {font.is_embedded for font in fonts} == {True}
 
 
 def test_letters_that_no_font_covers_become_a_question_mark():

@@ -1,51 +1,50 @@
-"""Unicode text on a PDF canvas. The PDF standard fonts cover only Western European letters."""
+"""Unicode text on a PDF canvas, in embedded fonts, so that no viewer or printer supplies one."""
 
+from functools import cache
 from itertools import groupby
 from pathlib import Path
 from unicodedata import normalize
 
-from reportlab.pdfbase.cidfonts import UnicodeCIDFont
-from reportlab.pdfbase.pdfmetrics import registerFont, stringWidth
+from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.canvas import Canvas
 
-EMBEDDED_FONT = TTFont("NotoSans", Path(__file__).parent / "fonts" / "NotoSans-SemiBold.ttf")
-# The PDF viewer supplies these fonts. Each covers the characters of one national encoding.
-CJK_FONT_NAMES_BY_ENCODING = {
-    "shift_jis": "HeiseiKakuGo-W5",
-    "gbk": "STSong-Light",
-    "cp949": "HYGothic-Medium",
-}
-
-registerFont(EMBEDDED_FONT)
-for cjk_font_name in CJK_FONT_NAMES_BY_ENCODING.values():
-    registerFont(UnicodeCIDFont(cjk_font_name))
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+DEFAULT_FONT_NAME = "NotoSans-SemiBold"
+# The SC file is a subset with Han ideographs, kana and symbols, and the KR file one with Hangul.
+FONT_NAMES = (DEFAULT_FONT_NAME, "NotoSansSC-SemiBold", "NotoSansKR-SemiBold")
 
 
-def find_font_name(character: str) -> str | None:
-    if ord(character) in EMBEDDED_FONT.face.charToGlyph:
-        return EMBEDDED_FONT.fontName
-    for encoding, font_name in CJK_FONT_NAMES_BY_ENCODING.items():
-        if character.encode(encoding, errors="ignore"):
-            return font_name
+@cache
+def load_font(font_name: str) -> TTFont:
+    font = TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf")
+    registerFont(font)
+    return font
+
+
+def find_font(character: str) -> TTFont | None:
+    """Return the first font that covers `character`, without loading the later ones."""
+    for font_name in FONT_NAMES:
+        font = load_font(font_name)
+        if ord(character) in font.face.charToGlyph:
+            return font
     return None
 
 
 def is_printable(text: str) -> bool:
-    return all(find_font_name(character) for character in normalize("NFC", text))
+    return all(find_font(character) for character in normalize("NFC", text))
 
 
-def split_into_font_runs(text: str) -> list[tuple[str, str]]:
-    """Return (font name, text) pairs. A run that no font covers becomes one question mark."""
+def split_into_font_runs(text: str) -> list[tuple[TTFont, str]]:
+    """Return (font, text) pairs. A run that no font covers becomes one question mark."""
     return [
-        (font_name, "".join(characters)) if font_name else (EMBEDDED_FONT.fontName, "?")
-        for font_name, characters in groupby(normalize("NFC", text), find_font_name)
+        (font, "".join(characters)) if font else (load_font(DEFAULT_FONT_NAME), "?")
+        for font, characters in groupby(normalize("NFC", text), find_font)
     ]
 
 
 def measure_text(text: str, *, font_size: float) -> float:
-    runs = split_into_font_runs(text)
-    return sum(stringWidth(run, font_name, font_size) for font_name, run in runs)
+    return sum(font.stringWidth(run, font_size) for font, run in split_into_font_runs(text))
 
 
 def draw_centered_text(
@@ -56,7 +55,7 @@ def draw_centered_text(
     scale = max_width / max(width, max_width)
 
     line = canvas.beginText(x - width * scale / 2, y)
-    for font_name, run in split_into_font_runs(text):
-        line.setFont(font_name, font_size * scale)
+    for font, run in split_into_font_runs(text):
+        line.setFont(font.fontName, font_size * scale)
         line.textOut(run)
     canvas.drawText(line)
