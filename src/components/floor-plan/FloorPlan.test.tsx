@@ -70,6 +70,54 @@ it('does not render in React while a pinch moves the plan', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
+describe('momentum', () => {
+  /** Pans a zoomed plan to the right, ends the pan, and returns the plan's x at that moment. */
+  async function endRightwardPan({ velocityX, numberOfPointers = 1 }) {
+    await renderPlan();
+    await pinchPlan(5);
+    const { onBegin, onStart, onChange, onEnd } = getByGestureTestId('plan-pan').handlers;
+    onBegin({ x: 0, y: 0 });
+    onStart({ numberOfPointers });
+    onChange({ changeX: 10, changeY: 0, numberOfPointers });
+    await advanceTime(100);
+    onEnd({ velocityX, velocityY: 0 }, true);
+    return getPlanGeometry().transform.x;
+  }
+
+  it('keeps the plan moving after the finger lifts', async () => {
+    const releaseX = await endRightwardPan({ velocityX: 500 });
+
+    await advanceTime(400);
+
+    expect(getPlanGeometry().transform.x).toBeGreaterThan(releaseX);
+  });
+
+  it('ignores a velocity that opposes the last movement', async () => {
+    const releaseX = await endRightwardPan({ velocityX: -500 });
+
+    await advanceTime(400);
+
+    expect(getPlanGeometry().transform.x).toBe(releaseX);
+  });
+
+  it('does not follow a two-finger gesture', async () => {
+    const releaseX = await endRightwardPan({ velocityX: 500, numberOfPointers: 2 });
+
+    await advanceTime(400);
+
+    expect(getPlanGeometry().transform.x).toBe(releaseX);
+  });
+
+  it('stops at the next touch', async () => {
+    const releaseX = await endRightwardPan({ velocityX: 500 });
+
+    getByGestureTestId('plan-pan').handlers.onBegin({ x: 0, y: 0 });
+    await advanceTime(400);
+
+    expect(getPlanGeometry().transform.x).toBe(releaseX);
+  });
+});
+
 it('shows labels only once they fit', async () => {
   await renderPlan();
   expect(screen.queryByText('A-01')).toBeNull();

@@ -15,6 +15,7 @@ import { SelectedPin } from './SelectedPin';
 import { ZoomControls } from './ZoomControls';
 import type { PlanContent } from './floor-plan-types';
 import { createPanAndPinchGesture } from './pan-and-pinch-gesture';
+import { usePanMomentum } from './usePanMomentum';
 import { usePinDrag } from './usePinDrag';
 import { usePlanCamera } from './usePlanCamera';
 import { useTapGesture } from './useTapGesture';
@@ -46,7 +47,8 @@ export function PlanCanvas({
     [layout, transform, pinSpacing],
   );
   const { drag, dragPoint, draggedPin } = usePinDrag(pins, projection, onMovePin);
-  const panAndPinch = createPanAndPinchGesture(camera.values, layout, drag);
+  const momentum = usePanMomentum(camera.values, layout);
+  const panAndPinch = createPanAndPinchGesture(camera.values, layout, drag, momentum);
   const taps = useTapGesture({ pins, projection, camera, onPressPin, onPressPlan });
 
   const focusedPin = pins.find(pin => pin.id === focusedPinId);

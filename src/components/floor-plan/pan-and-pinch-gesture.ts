@@ -4,15 +4,15 @@ import {
   type PanGesture,
   type PinchGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, withDecay } from 'react-native-reanimated';
+import { cancelAnimation } from 'react-native-reanimated';
 import {
   clampTransform,
-  getPanBounds,
   zoomAbout,
   type PlanLayout,
   type PlanTransform,
   type Point,
 } from '../../utils/plan-geometry';
+import type { PanMomentum } from './usePanMomentum';
 import type { PinDrag } from './usePinDrag';
 import type { CameraValues } from './usePlanCamera';
 
@@ -47,13 +47,21 @@ function createPinchGesture(camera: CameraValues, layout: PlanLayout): PinchGest
     .onEnd(() => activeGestureCount.set(activeGestureCount.get() - 1));
 }
 
-function createPanGesture(camera: CameraValues, layout: PlanLayout, drag: PinDrag): PanGesture {
+function createPanGesture(
+  camera: CameraValues,
+  layout: PlanLayout,
+  drag: PinDrag,
+  momentum: PanMomentum,
+): PanGesture {
   const { scale, x, y, activeGestureCount } = camera;
 
   return Gesture.Pan()
     .withTestId('plan-pan')
     .averageTouches(true)
-    .onBegin(event => drag.recordTouch(event))
+    .onBegin(event => {
+      momentum.reset();
+      drag.recordTouch(event);
+    })
     .onStart(({ numberOfPointers }) => {
       activeGestureCount.set(activeGestureCount.get() + 1);
       cancelAnimation(scale);
@@ -69,6 +77,7 @@ function createPanGesture(camera: CameraValues, layout: PlanLayout, drag: PinDra
       const current = readTransform(camera, layout);
       x.set(current.x + event.changeX);
       y.set(current.y + event.changeY);
+      momentum.recordMovement({ x: event.changeX, y: event.changeY }, event.numberOfPointers);
     })
     .onEnd(({ velocityX, velocityY }, isCompleted) => {
       activeGestureCount.set(activeGestureCount.get() - 1);
@@ -76,9 +85,7 @@ function createPanGesture(camera: CameraValues, layout: PlanLayout, drag: PinDra
         drag.finish(isCompleted);
         return;
       }
-      const bounds = getPanBounds(scale.get(), layout);
-      x.set(withDecay({ velocity: velocityX, clamp: bounds.x }));
-      y.set(withDecay({ velocity: velocityY, clamp: bounds.y }));
+      momentum.start({ x: velocityX, y: velocityY });
     });
 }
 
@@ -87,9 +94,10 @@ export function createPanAndPinchGesture(
   camera: CameraValues,
   layout: PlanLayout,
   drag: PinDrag,
+  momentum: PanMomentum,
 ): ComposedGesture {
   return Gesture.Simultaneous(
     createPinchGesture(camera, layout),
-    createPanGesture(camera, layout, drag),
+    createPanGesture(camera, layout, drag, momentum),
   );
 }
