@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 const STEP_COUNT = 30;
+const STEP_SECONDS = 1 / 60;
 const MIN_PINCH_RADIUS = 15;
 
 export interface Point {
@@ -22,15 +23,22 @@ async function moveTouches(page: Page, paths: TouchPath[], holdMs: number): Prom
       x: start.x + (end.x - start.x) * progress,
       y: start.y + (end.y - start.y) * progress,
     }));
-  const sendTouches = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await sendTouches('touchStart', interpolatePoints(0));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: interpolatePoints(0),
+  });
   await page.waitForTimeout(holdMs);
+  const startSeconds = Date.now() / 1000;
   for (let step = 1; step <= STEP_COUNT; step++) {
-    await sendTouches('touchMove', interpolatePoints(step / STEP_COUNT));
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: interpolatePoints(step / STEP_COUNT),
+      // Even timestamps make the release velocity independent of the machine's load.
+      timestamp: startSeconds + step * STEP_SECONDS,
+    });
   }
-  await sendTouches('touchEnd', []);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
 
