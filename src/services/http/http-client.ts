@@ -1,4 +1,4 @@
-import axios, { HttpStatusCode, isAxiosError } from 'axios';
+import axios, { AxiosError, HttpStatusCode, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { Platform } from '../../platform/platform';
 import { convertAxiosError } from './http-errors';
 
@@ -11,6 +11,7 @@ export const httpClient = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
+const requestDeadlines = new WeakMap<AxiosRequestConfig, number>();
 let sessionToken: string | null = null;
 
 export function setSessionToken(token: string | null): void {
@@ -29,6 +30,12 @@ export function buildImageSource(relativeUrl: string): {
   return { uri: httpClient.getUri({ url: relativeUrl }), headers: getAuthorizationHeaders() };
 }
 
+/** React Native reports a timeout on Android as a network error, so the clock tells them apart. */
+function hasTimedOut({ code, config }: AxiosError): boolean {
+  const deadline = (config && requestDeadlines.get(config)) ?? Infinity;
+  return code === AxiosError.ETIMEDOUT || performance.now() >= deadline;
+}
+
 export function configureHttpClient(platform: Platform, onSessionRejected: () => void): void {
   httpClient.defaults.baseURL = platform.config.apiUrl;
   httpClient.defaults.adapter = platform.httpAdapter;
@@ -36,6 +43,7 @@ export function configureHttpClient(platform: Platform, onSessionRejected: () =>
   httpClient.interceptors.request.clear();
   httpClient.interceptors.request.use(request => {
     request.headers.set({ ...getAuthorizationHeaders(), 'X-Request-ID': platform.createUuid() });
+    requestDeadlines.set(request, performance.now() + (request.timeout ?? Infinity));
     return request;
   });
 
@@ -49,6 +57,6 @@ export function configureHttpClient(platform: Platform, onSessionRejected: () =>
     if (error.response?.status === HttpStatusCode.Unauthorized && isCurrentSession) {
       onSessionRejected();
     }
-    throw convertAxiosError(error);
+    throw convertAxiosError(error, hasTimedOut(error));
   });
 }

@@ -1,4 +1,4 @@
-import { AxiosError, HttpStatusCode } from 'axios';
+import { HttpStatusCode, type AxiosError } from 'axios';
 import type { Schema } from '../../types/api';
 
 /** The server understood the request and refused it. Repeating it gives the same answer. */
@@ -23,12 +23,12 @@ export class TransportError extends Error {
   }
 }
 
-export function convertAxiosError({
-  code,
-  response,
-}: AxiosError<Schema<'ErrorResponse'> | null>): ApiError | TransportError {
+export function convertAxiosError(
+  { response }: AxiosError<Schema<'ErrorResponse'> | null>,
+  hasTimedOut: boolean,
+): ApiError | TransportError {
   if (!response) {
-    return new TransportError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable');
+    return new TransportError(hasTimedOut ? 'timeout' : 'unreachable');
   }
   // A body without `code` comes from a proxy or a captive portal.
   if (response.status >= HttpStatusCode.InternalServerError || !response.data?.code) {
