@@ -18,6 +18,7 @@ from sqlalchemy import (
     exists,
     func,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -59,10 +60,16 @@ _state = case(
     (func.bool_or(_is_in_window), DeskState.BOOKED.value),
     else_=DeskState.FREE.value,
 )
-_hours = func.jsonb_build_object(
-    "start", format_time_column(Booking.start), "end", format_time_column(Booking.end)
+# A row converts to a JSON object faster than `jsonb_build_object` builds one.
+_hours = (
+    select(
+        format_time_column(Booking.start).label("start"),
+        format_time_column(Booking.end).label("end"),
+    )
+    .correlate(Booking)
+    .lateral()
 )
-_booked_ranges = aggregate_distinct(_hours, condition=Booking.id.is_not(None))
+_booked_ranges = aggregate_distinct(_hours.table_valued(), condition=Booking.id.is_not(None))
 _colleague_names = aggregate_distinct(User.name, condition=_is_in_window & User.id.is_not(None))
 _booking_ids = func.array_agg(aggregate_order_by(Booking.id, Booking.date, Booking.start))
 
@@ -80,6 +87,7 @@ _desks = (
     )
     .outerjoin_from(Desk, Booking, _is_booking_of_desk & _is_on_selected_date)
     .outerjoin(User, (User.id == Booking.user_id) & is_visible_colleague_of(USER_ID))
+    .join(_hours, true())
     .where(_is_current_desk)
     .group_by(Desk.id)
     .subquery()
