@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Typography } from '../../../components/typography/Typography';
 import { radius, spacing } from '../../../themes/dimensions';
@@ -11,6 +11,8 @@ import { toggleItem } from '../../../utils/toggle-item';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_CIRCLE_SIZE = 40;
+/** A narrower window has no room for seven touch targets side by side. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 
 interface WeekdayPickerProps {
   weekdays: number[];
@@ -20,6 +22,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fitsSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WINDOW_WIDTH;
 
   return (
     <View role="group" aria-label={t('adminOffice.settings.hours.weekdays')} style={styles.row}>
@@ -33,7 +36,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
-            style={styles.cell}
+            style={[styles.cell, fitsSingleRow ? styles.singleRowCell : styles.wrappedCell]}
           >
             <View style={[styles.circle, isSelected && styles.selectedCircle]}>
               <Typography
@@ -53,8 +56,15 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 
 const useStyles = createThemedStyles(colors => ({
   // The cells extend into the card's padding, which widens the touch targets on a small phone.
-  row: { flexDirection: 'row', marginHorizontal: -spacing.xs },
-  cell: { flex: 1, alignItems: 'center', paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  cell: { alignItems: 'center', paddingVertical: spacing.xs },
+  singleRowCell: { flex: 1 },
+  wrappedCell: { width: '25%' },
   circle: {
     width: '90%',
     maxWidth: MAX_CIRCLE_SIZE,
