@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   enterSmsCode,
   fillField,
+  ignoreAppLinks,
   PHONE_USER_AGENT,
   pressButton,
   readEmailedLink,
@@ -76,6 +77,7 @@ test.describe('after the SMS code', () => {
   });
 
   test('a phone without the app verifies with the password', async ({ page, server }) => {
+    await ignoreAppLinks(page);
     await page.goto(await readEmailedLink(server, registrant.email));
 
     await page.getByText('Use your password instead').tap();

@@ -10,6 +10,18 @@ export const registrant = {
 
 export const PHONE_USER_AGENT = 'Mozilla/5.0 (Linux; Android 15) Mobile';
 
+/**
+ * Makes `pindesk://` links do nothing, as on a phone without the app. Desktop Chromium would answer
+ * them with a modal prompt, which blocks all input to the page and which Playwright cannot close.
+ */
+export async function ignoreAppLinks(page: Page): Promise<void> {
+  await page.addInitScript(`
+    navigation.addEventListener('navigate', event => {
+      if (event.destination.url.startsWith('pindesk:')) event.preventDefault();
+    });
+  `);
+}
+
 /** Screens below the top one stay in the document, so only a visible field counts. */
 export function fillField(page: Page, label: string, value: string): Promise<void> {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
