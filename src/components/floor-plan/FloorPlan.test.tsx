@@ -11,6 +11,7 @@ import {
   layOutPlan,
   tapPlan,
 } from '../../../test/plan-interactions';
+import { convertToPlan } from '../../utils/plan-geometry';
 import { FloorPlan } from './FloorPlan';
 import { PlanImage } from './PlanImage';
 
@@ -84,6 +85,11 @@ describe('momentum', () => {
     return getPlanGeometry().transform.x;
   }
 
+  function getCenterPoint() {
+    const { transform, plan } = getPlanGeometry();
+    return convertToPlan({ x: 200, y: 246 }, transform, plan);
+  }
+
   it('keeps the plan moving after the finger lifts', async () => {
     const releaseX = await endRightwardPan({ velocityX: 500 });
 
@@ -115,6 +121,18 @@ describe('momentum', () => {
     await advanceTime(400);
 
     expect(getPlanGeometry().transform.x).toBe(releaseX);
+  });
+
+  it('leaves a later zoom animation running at the next touch', async () => {
+    await endRightwardPan({ velocityX: 500 });
+    await advanceTime(3000);
+    const expectedX = getCenterPoint().x;
+
+    fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+    getByGestureTestId('plan-pan').handlers.onBegin({ x: 0, y: 0 });
+    await advanceTime(400);
+
+    expect(getCenterPoint().x).toBeCloseTo(expectedX);
   });
 });
 

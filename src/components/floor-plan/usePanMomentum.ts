@@ -10,19 +10,19 @@ export interface PanMomentum {
   start(velocity: Point): void;
 }
 
-export function usePanMomentum({ scale, x, y }: CameraValues, layout: PlanLayout): PanMomentum {
-  const hasStarted = useSharedValue(false);
+export function usePanMomentum(camera: CameraValues, layout: PlanLayout): PanMomentum {
+  const { scale, x, y, hasMomentum } = camera;
   const isMultiTouch = useSharedValue(false);
   const lastChange = useSharedValue({ x: 0, y: 0 });
 
   return {
     reset: () => {
       'worklet';
-      if (hasStarted.get()) {
+      if (hasMomentum.get()) {
         cancelAnimation(x);
         cancelAnimation(y);
       }
-      hasStarted.set(false);
+      hasMomentum.set(false);
       isMultiTouch.set(false);
     },
     recordMovement: (change, pointerCount) => {
@@ -45,7 +45,7 @@ export function usePanMomentum({ scale, x, y }: CameraValues, layout: PlanLayout
       const bounds = getPanBounds(scale.get(), layout);
       x.set(withDecay({ velocity: velocity.x, clamp: bounds.x }));
       y.set(withDecay({ velocity: velocity.y, clamp: bounds.y }));
-      hasStarted.set(true);
+      hasMomentum.set(true);
     },
   };
 }

@@ -26,6 +26,8 @@ const SETTLE_DEBOUNCE = { duration: 60, reduceMotion: ReduceMotion.Never };
 export interface CameraValues extends Record<keyof PlanTransform, SharedValue<number>> {
   focalPoint: SharedValue<Point>;
   activeGestureCount: SharedValue<number>;
+  /** Whether the latest animation of `x` and `y` is a pan's momentum, and not a zoom. */
+  hasMomentum: SharedValue<boolean>;
 }
 
 export interface PlanCamera {
@@ -45,7 +47,8 @@ export function usePlanCamera(layout: PlanLayout): PlanCamera {
   const y = useSharedValue(initialTransform.y);
   const focalPoint = useSharedValue(getVisibleCenter(layout));
   const activeGestureCount = useSharedValue(0);
-  const values = { scale, x, y, focalPoint, activeGestureCount };
+  const hasMomentum = useSharedValue(false);
+  const values = { scale, x, y, focalPoint, activeGestureCount, hasMomentum };
   // Clamping here keeps the plan in bounds when the layout changes.
   const transform = useDerivedValue(() =>
     clampTransform({ scale: scale.get(), x: x.get(), y: y.get() }, layout),
@@ -53,6 +56,7 @@ export function usePlanCamera(layout: PlanLayout): PlanCamera {
   const settledTransform = useSettledTransform(transform, activeGestureCount, initialTransform);
 
   function animateTo(target: PlanTransform): void {
+    hasMomentum.set(false);
     scale.set(withTiming(target.scale, ZOOM_ANIMATION));
     x.set(withTiming(target.x, ZOOM_ANIMATION));
     y.set(withTiming(target.y, ZOOM_ANIMATION));
