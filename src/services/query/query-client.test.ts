@@ -1,5 +1,10 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { MutationObserver, QueryObserver } from '@tanstack/react-query';
+import { TransportError } from '../http/http-errors';
+import { showRetryToast } from '../toast/retry-toast';
 import { createQueryClient } from './query-client';
+
+jest.mock('../connectivity/reachability');
+jest.mock('../toast/retry-toast');
 
 async function observeQuery(queryClient, queryFn) {
   new QueryObserver(queryClient, { queryKey: ['settings'], queryFn }).subscribe(jest.fn());
@@ -31,5 +36,18 @@ describe("after the phone's clock is set back", () => {
     await observeQuery(queryClient, queryFn);
 
     expect(queryFn).toHaveBeenCalledTimes(2);
+  });
+
+  it('offers Retry for a failed query once a failed mutation’s toast has expired', async () => {
+    jest.useFakeTimers({ now: new Date('2027-03-01T10:00:00Z') });
+    const queryClient = createQueryClient();
+    const failRequest = () => Promise.reject(new TransportError('timeout'));
+    await new MutationObserver(queryClient, { mutationFn: failRequest }).mutate().catch(jest.fn());
+    await jest.advanceTimersByTimeAsync(10_000);
+    jest.setSystemTime(new Date('2027-03-01T09:00:00Z'));
+
+    await observeQuery(queryClient, failRequest);
+
+    expect(showRetryToast).toHaveBeenCalledTimes(1);
   });
 });

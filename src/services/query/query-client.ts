@@ -31,14 +31,14 @@ export function createQueryClient(): QueryClient {
   function handleMutationSettled(error: Error | null): void {
     checkReachabilityAfterRequest(error);
     if (error instanceof TransportError) {
-      mutationRetryExpiresAtMs = Date.now() + ACTION_DURATION_MS;
+      mutationRetryExpiresAtMs = performance.now() + ACTION_DURATION_MS;
     }
   }
 
   function handleQueryError(error: Error, { state }: Pick<Query<unknown, unknown>, 'state'>): void {
     checkReachabilityAfterRequest(error);
     // One toast shows at a time, and a failed mutation's Retry takes priority over a refetch.
-    if (!(error instanceof TransportError) || Date.now() < mutationRetryExpiresAtMs) {
+    if (!(error instanceof TransportError) || performance.now() < mutationRetryExpiresAtMs) {
       return;
     }
     const isShownByScreen = error.reason === 'serverFault' && state.data === undefined;
