@@ -36,7 +36,7 @@ const STATES = [
 for (const state of STATES) {
   test(`locations: ${state.name}`, async ({ page, openApp, captureScreenshot }) => {
     await openApp(admin);
-    await page.getByRole('tab', { name: 'Admin' }).waitFor();
+    await page.getByTestId('pins-free').waitFor();
     await state.enterState(page);
     await page.getByRole('tab', { name: 'Admin' }).tap();
     await state.getIndicator(page).evaluate(element => element.scrollIntoView());
@@ -54,8 +54,7 @@ for (const state of STATES) {
     await state.enterState(page);
 
     for (const screen of SCREENS) {
-      // The toast of the previous screen's error may cover the row.
-      await page.getByRole('button', { name: screen.rowTitle }).dispatchEvent('click');
+      await page.getByRole('button', { name: screen.rowTitle }).tap();
       await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
       await state.getIndicator(page).waitFor();
       await captureScreenshot(`${screen.name}-${state.name}`);

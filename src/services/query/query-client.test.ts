@@ -6,6 +6,8 @@ import { createQueryClient } from './query-client';
 jest.mock('../connectivity/reachability');
 jest.mock('../toast/retry-toast');
 
+beforeEach(() => showRetryToast.mockClear());
+
 async function observeQuery(queryClient, queryFn) {
   new QueryObserver(queryClient, { queryKey: ['settings'], queryFn }).subscribe(jest.fn());
   await jest.advanceTimersByTimeAsync(0);
@@ -49,5 +51,39 @@ describe("after the phone's clock is set back", () => {
     await observeQuery(queryClient, failRequest);
 
     expect(showRetryToast).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('when a refetch meets a server fault', () => {
+  function startFailingQuery(queryClient, { queryKey, delayMs, initialData }) {
+    const queryFn = () =>
+      new Promise((_, reject) => setTimeout(reject, delayMs, new TransportError('serverFault')));
+    new QueryObserver(queryClient, { queryKey, queryFn, initialData }).subscribe(jest.fn());
+  }
+
+  function startFailingRefetch() {
+    jest.useFakeTimers();
+    const queryClient = createQueryClient();
+    startFailingQuery(queryClient, { queryKey: ['locations'], delayMs: 100, initialData: [] });
+    return queryClient;
+  }
+
+  it('offers Retry in a toast', async () => {
+    startFailingRefetch();
+
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(showRetryToast).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['earlier', 50],
+    ['later', 150],
+  ])('leaves Retry to a screen whose first load fails %s', async (_order, delayMs) => {
+    startFailingQuery(startFailingRefetch(), { queryKey: ['bookings'], delayMs });
+
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(showRetryToast).not.toHaveBeenCalled();
   });
 });

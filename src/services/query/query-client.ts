@@ -9,8 +9,12 @@ function getRefetchPolicy({ state }: Pick<Query, 'state'>): true | 'always' {
   return state.dataUpdatedAt > Date.now() ? 'always' : true;
 }
 
+function isFirstLoad({ state }: Pick<Query<unknown, unknown>, 'state'>): boolean {
+  return state.data === undefined;
+}
+
 export function createQueryClient(): QueryClient {
-  let mutationRetryExpiresAtMs = 0;
+  let toastSuppressedUntilMs = 0;
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: handleQueryError }),
     mutationCache: new MutationCache({
@@ -28,23 +32,33 @@ export function createQueryClient(): QueryClient {
     },
   });
 
+  /** Keeps a failing refetch from replacing or covering a Retry that is already on offer. */
+  function suppressQueryToasts(): void {
+    toastSuppressedUntilMs = performance.now() + ACTION_DURATION_MS;
+  }
+
   function handleMutationSettled(error: Error | null): void {
     checkReachabilityAfterRequest(error);
     if (error instanceof TransportError) {
-      mutationRetryExpiresAtMs = performance.now() + ACTION_DURATION_MS;
+      suppressQueryToasts();
     }
   }
 
-  function handleQueryError(error: Error, { state }: Pick<Query<unknown, unknown>, 'state'>): void {
+  function handleQueryError(error: Error, query: Pick<Query<unknown, unknown>, 'state'>): void {
     checkReachabilityAfterRequest(error);
-    // One toast shows at a time, and a failed mutation's Retry takes priority over a refetch.
-    if (!(error instanceof TransportError) || performance.now() < mutationRetryExpiresAtMs) {
+    if (!(error instanceof TransportError) || performance.now() < toastSuppressedUntilMs) {
       return;
     }
-    const isShownByScreen = error.reason === 'serverFault' && state.data === undefined;
-    if (!isShownByScreen) {
-      showRetryToast(error, refetchActiveQueries);
+    // A first load shows a server fault on its screen, with a Retry that the toast would cover.
+    if (error.reason === 'serverFault' && (isFirstLoad(query) || hasPendingFirstLoad())) {
+      suppressQueryToasts();
+      return;
     }
+    showRetryToast(error, refetchActiveQueries);
+  }
+
+  function hasPendingFirstLoad(): boolean {
+    return queryClient.isFetching({ predicate: isFirstLoad }) > 0;
   }
 
   async function refetchActiveQueries(): Promise<void> {
